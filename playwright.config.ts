@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium, LOOPBACK_ONLY_ARGS } from "./dev/chromium";
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: "list",
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    launchOptions: { executablePath: findChromium(), args: LOOPBACK_ONLY_ARGS },
+  },
+  projects: [
+    { name: "guard", testDir: "test/guard" },
+    { name: "hide-rules", testDir: "test/hideRules" },
+    { name: "dev", testDir: "test/dev" },
+  ],
+});

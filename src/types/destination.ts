@@ -1,0 +1,16 @@
+import type { Verdict } from "./verdict";
+
+/** What the text of the search field leads to. */
+export type Destination =
+  | {
+      kind: "page";
+      url: string;
+      /** "route" is the route's own start page, for blank input. */
+      source: "route" | "query" | "account" | "community" | "link";
+      /** The cleaned input for display: the query, `@name`, `r/name` or the link's host and path. */
+      label: string;
+    }
+  | { kind: "other-platform"; platformId: string; url: string }
+  | { kind: "blocked"; verdict: Exclude<Verdict, { kind: "allow" | "single" }> }
+  | { kind: "input-required" }
+  | { kind: "too-long"; maxLength: number };
