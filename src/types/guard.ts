@@ -1,3 +1,14 @@
+import type { HideTarget } from "./hideRule";
+import type { RouteId } from "./platform";
+import type { UrlRules } from "./urlRules";
+
+/** The data that is injected with the guard's bundle. */
+export interface GuardConfig {
+  urlRules: UrlRules;
+  purpose: RouteId;
+  hideTargets: HideTarget[];
+}
+
 /** Guard to app. A page can forge any of these, so none may grant time, Pro or a URL. */
 export type GuardMessage =
   /**
