@@ -26,11 +26,27 @@ export interface Route {
   layout: "mobile" | "desktop";
 }
 
+/** A prefix in the search field that opens one named page instead of search results. */
+export interface SearchShortcut {
+  /** Lower case, such as "@" or "r/". */
+  prefix: string;
+  kind: "account" | "community" | "hashtag";
+  /** A URL template in which `{name}` is replaced. */
+  url: string;
+}
+
 export interface Platform extends UrlRules {
   id: string;
   name: string;
   homeUrl: string;
   signInUrl: string;
+  /** A URL template in which `{query}` is replaced. */
+  searchUrl: string;
+  searchShortcuts: SearchShortcut[];
+  /** Domains that serve the same paths with separate cookies. An account lives on one of them. */
+  profileDomains?: string[];
+  /** Replaces the web view's own user agent on routes with the mobile layout. */
+  mobileUserAgents?: { ios?: string; android?: string };
   /** All six routes, in `ROUTE_IDS` order. */
   routes: Route[];
   hideRules: HideRule[];

@@ -1,0 +1,2 @@
+export { applyProfileDomain, findPlatformByUrl, findProfileDomain } from "./platformHosts";
+export { resolveDestination } from "./resolveDestination";

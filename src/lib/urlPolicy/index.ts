@@ -1,0 +1,3 @@
+export { createUrlMatcher } from "./pattern";
+export { pickUrlRules } from "./pickUrlRules";
+export { createUrlPolicy, isAllowedVerdict } from "./policy";
