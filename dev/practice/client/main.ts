@@ -1,4 +1,5 @@
 import { activateAppWall } from "./appWall";
+import { activateAutoplay } from "./autoplay";
 import { handleSubmit } from "./forms";
 import { activatePager, handlePagerKey } from "./pager";
 import { startRouter } from "./router";
@@ -21,6 +22,7 @@ function activateView(): void {
   storeAccountName();
   markCurrentTab();
   activateAppWall();
+  activateAutoplay();
   activatePager();
   activateVideos();
 }

@@ -3,7 +3,6 @@ import { replaceViewUrl } from "./views";
 const SWIPE_THRESHOLD_PX = 40;
 const WHEEL_THROTTLE_MS = 400;
 const URL_REWRITE_DELAY_MS = 2000;
-const VIDEO_DURATION_SECONDS = 15;
 const KEY_STEPS: Record<string, number> = { ArrowDown: 1, PageDown: 1, ArrowUp: -1, PageUp: -1 };
 
 const activatedPagers = new WeakSet<HTMLElement>();
@@ -56,16 +55,6 @@ function addSliderGestures(pager: HTMLElement): void {
   });
 }
 
-function addAutoAdvance(pager: HTMLElement): void {
-  for (const video of pager.querySelectorAll("video")) {
-    video.addEventListener("timeupdate", () => {
-      if (video.loop || video.paused || video.currentTime < VIDEO_DURATION_SECONDS) return;
-      video.pause();
-      stepPager(pager, 1);
-    });
-  }
-}
-
 export function handlePagerKey(event: KeyboardEvent): void {
   const pager = findPager();
   const step = KEY_STEPS[event.key];
@@ -83,7 +72,7 @@ export function activatePager(): void {
     pager.addEventListener("scroll", () =>
       setActiveSlide(pager, Math.round(pager.scrollTop / pager.clientHeight)),
     );
-  if (pager.matches("[data-auto-advance]")) addAutoAdvance(pager);
+  pager.addEventListener("ended", () => stepPager(pager, 1), { capture: true });
   for (const button of document.querySelectorAll("[data-next-slide]")) {
     button.addEventListener("click", () => stepPager(pager, 1));
   }

@@ -35,7 +35,15 @@ function startVideo(video: HTMLVideoElement): void {
   if (!context) return;
   const hue = Number(video.dataset.hue);
   video.muted = true;
-  video.srcObject = canvas.captureStream();
+  const stream = canvas.captureStream();
+  video.srcObject = stream;
+  const durationSeconds = Number(
+    video.closest<HTMLElement>("[data-duration]")?.dataset.duration ?? Infinity,
+  );
+  video.ontimeupdate = () => {
+    // Stopping the track fires "ended".
+    if (!video.loop && video.currentTime >= durationSeconds) stream.getVideoTracks()[0]?.stop();
+  };
   drawFrame(context, hue);
   timers.set(
     video,

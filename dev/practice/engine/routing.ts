@@ -1,5 +1,6 @@
 import { unescape } from "node:querystring";
 
+import { findRoutePost } from "./content";
 import type { RequestContext, RouteHandler } from "./types";
 
 function compilePattern(pattern: string): RegExp {
@@ -48,4 +49,11 @@ export function redirectToParameter(name: string): RouteHandler {
 
 export function redirectToHost(host: string): RouteHandler {
   return ({ url }) => ({ location: `https://${host}${url.pathname}${url.search}` });
+}
+
+/** Creates a short link, which redirects to the post that the `:id` segment names on `origin`. */
+export function redirectToItem(origin: string): RouteHandler {
+  return (context) => ({
+    location: new URL(context.site.links.getItemUrl(findRoutePost(context)), origin).href,
+  });
 }

@@ -75,6 +75,8 @@ export interface Site {
   layout: ListLayout;
   /** Replaces the `main` element around a view with a `div` that has this ID. */
   rootId?: string;
+  viewAttributes?: Content;
+  listAttributes?: Content;
   search: { action: string; parameter: string };
   signIn: { url: string; returnParameter: string; landingUrl: string };
   links: {

@@ -82,7 +82,7 @@ function renderInserts(site: Site, topic: string): Content[] {
 
 function renderPlayer(site: Site, post: Post): Html {
   const nextUrl = site.links.getItemUrl(createPost(post.topic, 40));
-  return html`<div id="movie_player" class="media wide">
+  return html`<div id="movie_player" class="media wide" data-duration="240">
     ${renderVideo(post)}
     <div class="corner">
       <button

@@ -14,6 +14,7 @@
 * {
   box-sizing: border-box;
   margin: 0;
+  padding: 0;
 }
 html {
   scroll-padding: 80px 0 130px;
@@ -39,7 +40,6 @@ a,
 button,
 input,
 textarea {
-  padding: 0;
   border: 0;
   background: none;
   color: inherit;

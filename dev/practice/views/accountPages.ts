@@ -95,3 +95,11 @@ export function renderProfileOrAccount(context: RequestContext): Page {
   const isOwnProfile = context.isSignedIn && context.params.name === TEST_LOGIN.username;
   return isOwnProfile ? renderAccount(context) : renderProfile(context);
 }
+
+/** For sites that name the open chat in the query parameter `parameter` of the inbox's URL. */
+export function renderInboxOrChat(context: RequestContext, parameter: string): Page {
+  const id = context.url.searchParams.get(parameter);
+  return id
+    ? renderChat({ ...context, params: { id } })
+    : renderInbox((chatId) => `${context.url.pathname}?${parameter}=${chatId}`);
+}

@@ -1,7 +1,7 @@
 import { getBundle } from "../engine/assets";
 import { Html, html } from "../engine/html";
 import { getSignInUrl } from "../engine/session";
-import type { Page, RequestContext } from "../engine/types";
+import type { Page, RequestContext, Site } from "../engine/types";
 import { TEST_LOGIN } from "../testLogin";
 
 const PRACTICE_MARK = html`<p class="practice-mark">
@@ -9,12 +9,12 @@ const PRACTICE_MARK = html`<p class="practice-mark">
 </p>`;
 const DEFAULT_HUE = 215;
 
-function renderView(page: Page, rootId?: string): Html {
-  const attributes = html`class="view ${page.isFullScreen && "full-screen"}"
-  data-practice-page="${page.kind}"`;
-  return rootId
-    ? html`<div id="${rootId}" ${attributes}>${page.content}</div>`
-    : html`<main ${attributes}>${page.content}</main>`;
+function renderView(page: Page, site?: Site): Html {
+  const className = page.isFullScreen ? "full-screen" : "view";
+  const attributes = html`class="${className}" data-practice-page="${page.kind}"`;
+  return site?.rootId
+    ? html`<div id="${site.rootId}" ${attributes}>${page.content}</div>`
+    : html`<main ${attributes} ${site?.viewAttributes}>${page.content}</main>`;
 }
 
 function renderAccountLink(context: RequestContext): Html {
@@ -52,7 +52,7 @@ function renderSiteBody(page: Page, context: RequestContext): Html {
       </div>
     </header>
     ${hasNavigation && !page.isFullScreen && site.renderHeaderExtras?.(context)}
-    ${renderView(page, site.rootId)}
+    ${renderView(page, site)}
     ${hasNavigation && [site.renderTabBar(context), site.renderAppPrompts?.(context, page)]}`;
   return site.routing === "actions" ? replaceLinksWithActions(body) : body;
 }

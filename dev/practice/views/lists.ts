@@ -112,7 +112,7 @@ export function renderList(site: Site, posts: Post[], options: ListOptions = {})
     return [site.wrapCard?.(card) ?? card, isRowEnd && inserts[Math.floor(index / columnCount)]];
   });
   return html`${columnCount > 1 && snippet && html`<p class="text">Short of time? ${snippet}</p>`}
-    <div class="list columns-${columnCount}">${cards}</div>`;
+    <div class="list columns-${columnCount}" ${site.listAttributes}>${cards}</div>`;
 }
 
 export function renderRelatedList(site: Site, topic: string, heading = "More like this"): Html {
@@ -120,10 +120,10 @@ export function renderRelatedList(site: Site, topic: string, heading = "More lik
     ${renderList(site, createSuggestedPosts(topic, 6), { marker: "related" })}`;
 }
 
-export function renderShortTile(post: Post, href: string): Html {
-  return html`<a class="media tall" data-practice="short" href="${href}"
-    >${renderPicture(post.seed)}<span class="caption">${post.title}</span></a
-  >`;
+export function renderShortTile(post: Post, href: string, captionAttributes?: Content): Html {
+  return html`<a class="media tall" data-practice="short" href="${href}">
+    ${renderPicture(post.seed)} <span class="caption" ${captionAttributes}>${post.title}</span>
+  </a>`;
 }
 
 export function renderShelf(heading: string, tiles: Content): Html {
