@@ -1,0 +1,76 @@
+import { createUrlMatcher } from "@/lib/urlPolicy";
+import type { ScopedHideTarget } from "@/types/hideRule";
+
+import { hideTargets, urlRules } from "./config";
+import { addListeners, findInPath, isRendered, queryAll, tryCall } from "./dom";
+import { observeShadowHosts } from "./roots";
+import { buildRule, createSheet } from "./styleSheets";
+
+const DECLARATIONS = {
+  hide: "display:none",
+  collapse: "height:0;min-height:0;margin:0;padding:0;border:0;overflow:hidden;visibility:hidden",
+  "unlock-scroll": "overflow-y:auto;position:static;touch-action:auto;pointer-events:auto",
+};
+const DIALOG_SELECTOR = "dialog,[role=dialog],[aria-modal=true]";
+
+const targets = hideTargets.map((entry) => {
+  const target: ScopedHideTarget = typeof entry === "string" ? { selector: entry } : entry;
+  return {
+    ...target,
+    matches: target.paths ? createUrlMatcher(urlRules, target.paths) : () => true,
+  };
+});
+/** Undefined stands for the document. */
+const hostNames = [...new Set(targets.map((target) => target.shadowHost))];
+let activeTargets: ScopedHideTarget[] = [];
+
+function getHost(root: Node) {
+  return (root as Partial<ShadowRoot>).host;
+}
+
+function getActiveTargets(hostName: string | undefined) {
+  return activeTargets.filter((target) => target.shadowHost === hostName);
+}
+
+const sheetUpdaters = hostNames.map((hostName) => {
+  const setRules = createSheet((root) => getHost(root)?.localName === hostName);
+  return () =>
+    setRules(
+      getActiveTargets(hostName).map((target) =>
+        buildRule(target.selector, DECLARATIONS[target.effect ?? "hide"]),
+      ),
+    );
+});
+
+export function applyHideRules(url: string, isSignIn: boolean) {
+  activeTargets = isSignIn ? [] : targets.filter((target) => target.matches(url));
+  for (const updateSheet of sheetUpdaters) updateSheet();
+}
+
+function isScrollUnlock(target: ScopedHideTarget) {
+  return target.effect === "unlock-scroll";
+}
+
+export function isInHiddenBlock(element: Element): boolean {
+  const host = getHost(element.getRootNode());
+  const isHiddenInRoot = getActiveTargets(host?.localName).some(
+    (target) => !isScrollUnlock(target) && tryCall(() => element.closest(target.selector)),
+  );
+  return isHiddenInRoot || (!!host && isInHiddenBlock(host));
+}
+
+/** A hidden dialog can leave a listener that cancels scrolling. A visible dialog keeps its own. */
+function keepScrollEnabled(event: Event) {
+  const isUnlocked = activeTargets.some(
+    (target) => isScrollUnlock(target) && tryCall(() => findInPath(event, target.selector)),
+  );
+  if (!isUnlocked || findInPath(event, DIALOG_SELECTOR)) return;
+  // The event still propagates, because carousels and seek bars need it.
+  if (!queryAll(DIALOG_SELECTOR).some(isRendered)) event.preventDefault = () => {};
+}
+
+export function installHideRules() {
+  const hostSelector = hostNames.filter(Boolean).join();
+  if (hostSelector) observeShadowHosts(hostSelector);
+  addListeners(["touchmove", "wheel"], keepScrollEnabled);
+}

@@ -1,0 +1,16 @@
+// The bundle's entry point. `buildGuardScript` evaluates it once per document.
+import { GUARD_HANDLE_KEY } from "@/lib/guardProtocol";
+
+import { installFrameMediaControl } from "./media";
+import { visitAllRoots, wrapAttachShadow } from "./roots";
+import { handleCommand, startTopFrameGuard } from "./topFrame";
+
+const isTopFrame = window === top;
+
+wrapAttachShadow();
+if (isTopFrame) startTopFrameGuard();
+else installFrameMediaControl();
+
+Object.defineProperty(window, Symbol.for(GUARD_HANDLE_KEY), {
+  value: isTopFrame ? handleCommand : () => visitAllRoots(),
+});

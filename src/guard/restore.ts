@@ -1,0 +1,47 @@
+import { navigationApi } from "./dom";
+import { allowedEntry, refreshPage } from "./pageState";
+import { getEntryIndex, loadDocument, replaceEntry } from "./sessionHistory";
+import { isRedrawn, takeAlignedSnapshot } from "./snapshot";
+import { isRecovering, markRecovery, removeVeil, veil } from "./veil";
+
+const POLL_INTERVAL_MS = 50;
+const REDRAW_TIMEOUT_MS = 1000;
+
+/** Starts a return to `url` through history. Returns false if no known entry has that URL. */
+function traverseTo(url: string) {
+  // A document that started on a blocked URL has no allowed entry of its own.
+  const entry = allowedEntry ?? navigationApi?.activation?.from;
+  if (entry?.url !== url || (!allowedEntry && entry.index < 0)) return false;
+  if (location.href === url) return true;
+  const delta = entry.index - getEntryIndex();
+  if (delta) {
+    history.go(delta);
+  } else {
+    // The blocked URL replaced the allowed entry.
+    const state = allowedEntry?.state;
+    replaceEntry(state, url);
+    dispatchEvent(new PopStateEvent("popstate", { state }));
+  }
+  return true;
+}
+
+/** Lifts the veil once the router has redrawn the page at `url`, or else loads `url` again. */
+export function restorePage(url: string) {
+  if (!veil) return refreshPage();
+  if (isRecovering()) return;
+  markRecovery();
+  const allowedSnapshot = veil.snapshot;
+  const blockedSnapshot = takeAlignedSnapshot(allowedSnapshot);
+  if (!traverseTo(url)) return loadDocument(url, true);
+
+  const timer = setInterval(() => {
+    if (location.href === url && isRedrawn(allowedSnapshot, blockedSnapshot)) {
+      clearInterval(timer);
+      removeVeil();
+      refreshPage();
+    } else if (performance.now() - blockedSnapshot.time > REDRAW_TIMEOUT_MS) {
+      clearInterval(timer);
+      loadDocument(url, true);
+    }
+  }, POLL_INTERVAL_MS);
+}
