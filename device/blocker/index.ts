@@ -1,0 +1,8 @@
+import { Platform } from "react-native";
+import type { Blocker } from "@/services/blocker";
+import { createAndroidBlocker } from "./androidBlocker";
+import { createIosBlocker } from "./iosBlocker";
+
+export function createBlocker(): Blocker {
+  return Platform.OS === "ios" ? createIosBlocker() : createAndroidBlocker();
+}
