@@ -12,6 +12,8 @@ interface Store {
   context: BrowserContext;
   /** Orders this store's disk writes, which must not delay the next view. */
   enqueueWrite: TaskQueue;
+  /** A blank page for the next view. It keeps the context's window, which is slow to create. */
+  sparePage?: Page;
 }
 
 const PHONE_OPTIONS = {
@@ -47,7 +49,22 @@ export function createStores(browser: Browser, dataDirectory: string) {
   }
 
   function openPage(key: StorageKey): Promise<Page> {
-    return enqueue(async () => (stores.get(key) ?? (await loadStore(key))).context.newPage());
+    return enqueue(async () => {
+      const store = stores.get(key) ?? (await loadStore(key));
+      const page = store.sparePage ?? (await store.context.newPage());
+      store.sparePage = undefined;
+      return page;
+    });
+  }
+
+  async function closePage(key: StorageKey, page: Page) {
+    await enqueue(async () => {
+      const store = stores.get(key);
+      if (!store || page.isClosed()) return;
+      store.sparePage ??= await store.context.newPage();
+      await page.close();
+    });
+    await flushStore(key);
   }
 
   async function writeState(key: StorageKey, context: BrowserContext) {
@@ -72,14 +89,19 @@ export function createStores(browser: Browser, dataDirectory: string) {
   function wipeStore(key: StorageKey) {
     return enqueue(async () => {
       const store = stores.get(key);
-      await store?.enqueueWrite(() => store.context.setStorageState({ cookies: [], origins: [] }));
-      await removeDirectory(getDirectory(key));
+      if (!store) return removeDirectory(getDirectory(key));
+      await store.enqueueWrite(async () => {
+        await store.context.setStorageState({ cookies: [], origins: [] });
+        await removeDirectory(getDirectory(key));
+      });
     });
   }
 
   function removeStore(key: string) {
     return enqueue(async () => {
-      if (stores.get(key)?.context.pages().length) throw new Error(`Store ${key} is in use`);
+      const store = stores.get(key);
+      const isInUse = store?.context.pages().some((page) => page !== store.sparePage);
+      if (isInUse) throw new Error(`Store ${key} is in use`);
       await unloadStore(key);
       await removeDirectory(getDirectory(key));
     });
@@ -100,5 +122,5 @@ export function createStores(browser: Browser, dataDirectory: string) {
     });
   }
 
-  return { openPage, flushStore, wipeStore, removeStore, wipeAllStores, closeAllStores };
+  return { openPage, closePage, flushStore, wipeStore, removeStore, wipeAllStores, closeAllStores };
 }

@@ -27,11 +27,7 @@ async function openPage(socket: WebSocket, { storageKey }: OpenCommand, stores: 
   const page = await stores.openPage(storageKey);
   page.once("close", () => socket.close());
   socketClosed
-    .then(async () => {
-      if (page.isClosed()) return;
-      await page.close();
-      await stores.flushStore(storageKey);
-    })
+    .then(() => stores.closePage(storageKey, page))
     .catch((error) => console.error(`Failed to save store ${storageKey}:`, error));
   return page;
 }

@@ -21,6 +21,19 @@ test("shows the page at 2x and follows its parent's size", async ({ driver, appP
   expect(await page.evaluate("[innerWidth, innerHeight]")).toEqual([320, 400]);
 });
 
+test("keeps painting after flushStore has used a second tab", async ({ driver, appPage }) => {
+  const page = await driver.openView();
+  await page.goto("https://other.test/cookie");
+  await appPage.evaluate(() => app.siteData.flushStore(null));
+  await pollValue(() => appPage.evaluate(readCanvas)).toMatchObject({ isBlue: false });
+  await page.evaluate("document.body.style.background = '#00f'");
+  await pollValue(() => appPage.evaluate(readCanvas)).toEqual({
+    width: 720,
+    height: 1280,
+    isBlue: true,
+  });
+});
+
 test("emulates a phone", async ({ driver, host }) => {
   const page = await driver.openView();
   expect(host.requestLog[0].userAgent).toContain("Mobile");
