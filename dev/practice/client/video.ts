@@ -26,6 +26,14 @@ function drawFrame(context: CanvasRenderingContext2D, hue: number): void {
   }
 }
 
+/** A canvas stream never ends, so "ended" is dispatched at the `data-duration` of an ancestor. */
+function endVideoAtDuration(video: HTMLVideoElement): void {
+  const duration = video.closest<HTMLElement>("[data-duration]")?.dataset.duration;
+  if (!duration || video.loop || video.paused || video.currentTime < Number(duration)) return;
+  video.pause();
+  video.dispatchEvent(new Event("ended"));
+}
+
 function startVideo(video: HTMLVideoElement): void {
   const canvas = Object.assign(document.createElement("canvas"), {
     width: FRAME_SIZE,
@@ -35,15 +43,8 @@ function startVideo(video: HTMLVideoElement): void {
   if (!context) return;
   const hue = Number(video.dataset.hue);
   video.muted = true;
-  const stream = canvas.captureStream();
-  video.srcObject = stream;
-  const durationSeconds = Number(
-    video.closest<HTMLElement>("[data-duration]")?.dataset.duration ?? Infinity,
-  );
-  video.ontimeupdate = () => {
-    // Stopping the track fires "ended".
-    if (!video.loop && video.currentTime >= durationSeconds) stream.getVideoTracks()[0]?.stop();
-  };
+  video.srcObject = canvas.captureStream();
+  video.ontimeupdate = () => endVideoAtDuration(video);
   drawFrame(context, hue);
   timers.set(
     video,

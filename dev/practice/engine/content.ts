@@ -3,6 +3,8 @@ import { createHash } from "node:crypto";
 import type { Post, RequestContext } from "./types";
 
 export const OUTSIDE_URL = "https://example.com/guide";
+export const YOUTUBE_VIDEO_URL = "https://m.youtube.com/watch?v=pv000000000";
+export const INSTAGRAM_POST_URL = "https://www.instagram.com/p/Cp000000000/";
 
 export const TOPICS = ["sourdough", "hiking", "watercolour", "houseplants", "cycling", "pottery"];
 
@@ -46,6 +48,9 @@ const AGES = [
   "1 w",
 ];
 
+/** Coprime with the scene and hue counts, so that adjacent posts get different pictures. */
+const SEED_STRIDE = 257;
+
 /** Real ID formats are too short to hold a query, so an ID holds a key into this map. */
 const topicsByKey = new Map<string, string>();
 
@@ -67,7 +72,7 @@ export function createPost(topic: string, index: number): Post {
   const topicKey = String(1_000_000 + (hashText(topic) % 9_000_000));
   topicsByKey.set(topicKey, topic);
   const id = topicKey + String(index).padStart(2, "0");
-  const seed = hashText(id);
+  const seed = Number(topicKey) + index * SEED_STRIDE;
   const fillTemplate = (template: string) => template.replace("{topic}", () => topic);
   return {
     id,

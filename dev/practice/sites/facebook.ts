@@ -1,4 +1,11 @@
-import { createPost, createSuggestedPosts, findPost, OUTSIDE_URL, TOPICS } from "../engine/content";
+import {
+  createPost,
+  createSuggestedPosts,
+  findPost,
+  OUTSIDE_URL,
+  YOUTUBE_VIDEO_URL,
+  TOPICS,
+} from "../engine/content";
 import { type Content, type Html, html } from "../engine/html";
 import {
   getQuery,
@@ -123,7 +130,7 @@ export const facebook: Site = {
     feed: "/",
     account: "/me",
     app: APP_URL,
-    otherPlatform: "https://m.youtube.com/watch?v=pv000000000",
+    otherPlatform: YOUTUBE_VIDEO_URL,
     outside: `https://lm.facebook.com/l.php?u=${encodeURIComponent(OUTSIDE_URL)}`,
     getItemUrl: (post) => `/${post.author}/posts/1000000${post.id}`,
     getProfileUrl,

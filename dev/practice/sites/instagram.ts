@@ -1,4 +1,4 @@
-import { createMixedPosts, createPost, OUTSIDE_URL } from "../engine/content";
+import { createMixedPosts, createPost, OUTSIDE_URL, YOUTUBE_VIDEO_URL } from "../engine/content";
 import { type Html, html } from "../engine/html";
 import { getParameter, getQuery, redirectToHost, redirectToParameter } from "../engine/routing";
 import { requireSignIn, startSession } from "../engine/session";
@@ -115,7 +115,7 @@ export const instagram: Site = {
     feed: "/",
     account: "/accounts/edit/",
     app: "instagram://media?id=1000000000",
-    otherPlatform: "https://m.youtube.com/watch?v=pv000000000",
+    otherPlatform: YOUTUBE_VIDEO_URL,
     outside: `https://l.instagram.com/?u=${encodeURIComponent(OUTSIDE_URL)}`,
     getItemUrl: (post) => `/p/Cp${post.id}/`,
     getProfileUrl: (name) => `/${name}/`,

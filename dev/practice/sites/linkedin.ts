@@ -1,4 +1,4 @@
-import { OUTSIDE_URL } from "../engine/content";
+import { OUTSIDE_URL, YOUTUBE_VIDEO_URL } from "../engine/content";
 import { type Content, html } from "../engine/html";
 import { redirectTo, redirectToItem, redirectToParameter } from "../engine/routing";
 import { requireSignIn } from "../engine/session";
@@ -102,7 +102,7 @@ export const linkedin: Site = {
     feed: "/feed/",
     account: "/me",
     app: "linkedin://feed",
-    otherPlatform: "https://m.youtube.com/watch?v=pv000000000",
+    otherPlatform: YOUTUBE_VIDEO_URL,
     outside: `/redir/redirect?url=${encodeURIComponent(OUTSIDE_URL)}`,
     getItemUrl: (post) => `/feed/update/${getUrn(post)}/`,
     getProfileUrl,

@@ -1,4 +1,10 @@
-import { createSuggestedPosts, findPost, findRoutePost, OUTSIDE_URL } from "../engine/content";
+import {
+  createSuggestedPosts,
+  findPost,
+  findRoutePost,
+  OUTSIDE_URL,
+  YOUTUBE_VIDEO_URL,
+} from "../engine/content";
 import { html } from "../engine/html";
 import {
   getParameter,
@@ -101,7 +107,7 @@ export const naver: Site = {
     feed: "https://m.naver.com/",
     account: "https://blog.naver.com/MyBlog.naver",
     app: "naversearchapp://default?version=1",
-    otherPlatform: "https://m.youtube.com/watch?v=pv000000000",
+    otherPlatform: YOUTUBE_VIDEO_URL,
     outside: OUTSIDE_URL,
     getItemUrl: (post) => `${BLOG_ORIGIN}/${post.author}/223${post.id}`,
     getProfileUrl: (name) => `${BLOG_ORIGIN}/${name}`,

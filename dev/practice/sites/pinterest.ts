@@ -1,4 +1,4 @@
-import { findRoutePost, OUTSIDE_URL } from "../engine/content";
+import { findRoutePost, INSTAGRAM_POST_URL, OUTSIDE_URL } from "../engine/content";
 import { type Content, type Html, html } from "../engine/html";
 import { redirectTo, redirectToParameter } from "../engine/routing";
 import type { Page, RequestContext, RouteHandler, Site } from "../engine/types";
@@ -76,7 +76,7 @@ export const pinterest: Site = {
     feed: "/",
     account: "/me/",
     app: APP_URL,
-    otherPlatform: "https://www.instagram.com/p/Cp000000000/",
+    otherPlatform: INSTAGRAM_POST_URL,
     outside: `/offsite/?url=${encodeURIComponent(OUTSIDE_URL)}`,
     getItemUrl: (post) => `/pin/100000000${post.id}/`,
     getProfileUrl: (name) => `/${name}/`,

@@ -1,4 +1,4 @@
-import { findRoutePost, OUTSIDE_URL, TOPICS, toSlug } from "../engine/content";
+import { findRoutePost, OUTSIDE_URL, YOUTUBE_VIDEO_URL, TOPICS, toSlug } from "../engine/content";
 import { type Content, type Html, html } from "../engine/html";
 import { getParameter, redirectTo, redirectToHost, redirectToParameter } from "../engine/routing";
 import { requireSignIn } from "../engine/session";
@@ -129,7 +129,7 @@ export const reddit: Site = {
     feed: "/",
     account: "/user/me/",
     app: "reddit://reddit/r/sample",
-    otherPlatform: "https://m.youtube.com/watch?v=pv000000000",
+    otherPlatform: YOUTUBE_VIDEO_URL,
     outside: OUTSIDE_URL,
     getItemUrl: (post) => `/r/${toSlug(post.topic)}/comments/${post.id}/sample_post/`,
     getProfileUrl: (name) => `/user/${name}/`,

@@ -1,4 +1,9 @@
-import { createSuggestedPosts, findRoutePost, OUTSIDE_URL } from "../engine/content";
+import {
+  createSuggestedPosts,
+  findRoutePost,
+  INSTAGRAM_POST_URL,
+  OUTSIDE_URL,
+} from "../engine/content";
 import { type Content, html } from "../engine/html";
 import { getQuery } from "../engine/routing";
 import { requireSignIn } from "../engine/session";
@@ -73,7 +78,7 @@ export const snapchat: Site = {
     feed: "/spotlight",
     account: ACCOUNT_URL,
     app: "snapchat://add/sample_account",
-    otherPlatform: "https://www.instagram.com/p/Cp000000000/",
+    otherPlatform: INSTAGRAM_POST_URL,
     outside: OUTSIDE_URL,
     getItemUrl: (post) => `${ORIGIN}/@${post.author}/highlight/${post.id}`,
     getProfileUrl: (name) => `${ORIGIN}/@${name}`,

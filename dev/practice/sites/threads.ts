@@ -1,4 +1,4 @@
-import { OUTSIDE_URL } from "../engine/content";
+import { OUTSIDE_URL, YOUTUBE_VIDEO_URL } from "../engine/content";
 import { type Content, type Html, html } from "../engine/html";
 import { getQuery, redirectToHost, redirectToItem, redirectToParameter } from "../engine/routing";
 import { requireSignIn } from "../engine/session";
@@ -85,7 +85,7 @@ export const threads: Site = {
     feed: "/",
     account: ACCOUNT_URL,
     app: "barcelona://user?username=sample_account",
-    otherPlatform: "https://m.youtube.com/watch?v=pv000000000",
+    otherPlatform: YOUTUBE_VIDEO_URL,
     outside: `https://l.threads.com/?u=${encodeURIComponent(OUTSIDE_URL)}`,
     getItemUrl: (post) => `/@${post.author}/post/Cp${post.id}`,
     getProfileUrl,

@@ -1,4 +1,4 @@
-import { OUTSIDE_URL } from "../engine/content";
+import { INSTAGRAM_POST_URL, OUTSIDE_URL } from "../engine/content";
 import { type Content, type Html, html } from "../engine/html";
 import { redirectTo, redirectToItem, redirectToParameter } from "../engine/routing";
 import { requireSignIn } from "../engine/session";
@@ -101,7 +101,7 @@ export const tiktok: Site = {
     feed: "/foryou",
     account: "/profile",
     app: "snssdk1233://aweme/detail/7300000000000000000",
-    otherPlatform: "https://www.instagram.com/p/Cp000000000/",
+    otherPlatform: INSTAGRAM_POST_URL,
     outside: `/link/v2?target=${encodeURIComponent(OUTSIDE_URL)}`,
     getItemUrl: getVideoUrl,
     getProfileUrl: (name) => `/@${name}`,

@@ -1,4 +1,10 @@
-import { createSuggestedPosts, findRoutePost, OUTSIDE_URL, TOPICS } from "../engine/content";
+import {
+  createSuggestedPosts,
+  findRoutePost,
+  OUTSIDE_URL,
+  YOUTUBE_VIDEO_URL,
+  TOPICS,
+} from "../engine/content";
 import { type Content, type Html, html } from "../engine/html";
 import { getQuery, redirectTo, redirectToHost, redirectToItem } from "../engine/routing";
 import { requireSignIn } from "../engine/session";
@@ -126,7 +132,7 @@ export const x: Site = {
     feed: "/home",
     account: "/settings/profile",
     app: "twitter://timeline",
-    otherPlatform: "https://m.youtube.com/watch?v=pv000000000",
+    otherPlatform: YOUTUBE_VIDEO_URL,
     outside: "https://t.co/outside001",
     getItemUrl,
     getProfileUrl: (name) => `/${name}`,

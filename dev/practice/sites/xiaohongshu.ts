@@ -1,4 +1,4 @@
-import { OUTSIDE_URL } from "../engine/content";
+import { INSTAGRAM_POST_URL, OUTSIDE_URL } from "../engine/content";
 import { type Content, type Html, html } from "../engine/html";
 import { getParameter, redirectToItem } from "../engine/routing";
 import { requireSignIn } from "../engine/session";
@@ -80,7 +80,7 @@ export const xiaohongshu: Site = {
     feed: "/explore",
     account: ACCOUNT_URL,
     app: "xhsdiscover://item/65aa00000000000000000000",
-    otherPlatform: "https://www.instagram.com/p/Cp000000000/",
+    otherPlatform: INSTAGRAM_POST_URL,
     outside: OUTSIDE_URL,
     getItemUrl: (post) => formatNoteUrl("explore", post.id),
     getProfileUrl: (name) => `/user/profile/${name}`,

@@ -1,4 +1,11 @@
-import { createPost, createSuggestedPosts, findPost, OUTSIDE_URL, toSlug } from "../engine/content";
+import {
+  createPost,
+  createSuggestedPosts,
+  findPost,
+  INSTAGRAM_POST_URL,
+  OUTSIDE_URL,
+  toSlug,
+} from "../engine/content";
 import { type Content, type Html, html } from "../engine/html";
 import { getParameter, getQuery, redirectToHost, redirectToParameter } from "../engine/routing";
 import { requireSignIn, startSession } from "../engine/session";
@@ -171,7 +178,7 @@ export const youtube: Site = {
     feed: "/",
     account: "/feed/library",
     app: "vnd.youtube://pv000000000",
-    otherPlatform: "https://www.instagram.com/p/Cp000000000/",
+    otherPlatform: INSTAGRAM_POST_URL,
     outside: `/redirect?q=${encodeURIComponent(OUTSIDE_URL)}`,
     getItemUrl: (post) => `/watch?v=pv${post.id}`,
     getProfileUrl: (name) => `/@${name}`,

@@ -5,20 +5,24 @@
   --line: light-dark(#e3e5e8, #2e3137);
   --text: light-dark(#14161a, #f2f3f5);
   --muted: light-dark(#5b616b, #a3a9b3);
-  --accent: hsl(var(--hue) 75% 38%);
-  --accent-text: light-dark(hsl(var(--hue) 75% 35%), hsl(var(--hue) 85% 72%));
+  /* A fixed perceptual lightness keeps white text legible on every hue. */
+  --accent: oklch(from hsl(var(--hue) 80% 42%) 0.5 c h);
+  --accent-text: light-dark(var(--accent), hsl(var(--hue) 85% 72%));
   --link: light-dark(#1459c7, #86b4ff);
   --top-bar-height: 68px;
   --tab-bar-height: 54px;
 }
+
 * {
   box-sizing: border-box;
   margin: 0;
   padding: 0;
 }
+
 html {
   scroll-padding: 80px 0 130px;
 }
+
 body {
   max-width: 640px;
   margin: auto;
@@ -33,9 +37,11 @@ body {
     sans-serif;
   overflow-wrap: anywhere;
 }
+
 body:is(.rpl-scroll-lock, .scroll-is-blocked, .overflow-hidden) {
   overflow: hidden;
 }
+
 a,
 button,
 input,
@@ -47,41 +53,51 @@ textarea {
   text-align: start;
   text-decoration: none;
 }
+
 a,
 button {
   cursor: pointer;
 }
+
 a:active,
 button:active {
   opacity: 0.7;
 }
+
 h1,
 h2 {
   padding: 12px 14px 6px;
   font-size: 19px;
   line-height: 1.25;
 }
+
 h2,
 h3 {
   font-size: 16px;
 }
+
 small {
   font-size: 13px;
 }
+
 small,
 .muted {
   color: var(--muted);
 }
+
 .bi {
   flex: none;
 }
+
 .block {
   display: block;
   grid-column: 1 / -1;
 }
+
 .view {
   padding-bottom: 130px;
 }
+
 .practice-mark {
   background: var(--fill);
   color: var(--muted);
@@ -89,6 +105,7 @@ small,
   line-height: 20px;
   text-align: center;
 }
+
 .top-bar {
   position: sticky;
   top: 0;
@@ -97,6 +114,7 @@ small,
   border-bottom: 1px solid var(--line);
   background: var(--page);
 }
+
 .top-row {
   display: flex;
   align-items: center;
@@ -104,18 +122,21 @@ small,
   height: 47px;
   padding: 0 14px;
 }
+
 .site-name {
   color: var(--accent-text);
   font-size: 20px;
   font-weight: 700;
   letter-spacing: -0.5px;
 }
+
 .account-name {
   color: var(--muted);
   font-size: 13px;
   font-weight: 600;
   line-height: 44px;
 }
+
 .tab-bar {
   position: fixed;
   inset: auto 0 0;
@@ -127,10 +148,12 @@ small,
   border-top: 1px solid var(--line);
   background: var(--page);
 }
+
 .tab-bar > * {
   flex: 1;
   list-style: none;
 }
+
 .tab {
   display: flex;
   flex-direction: column;
@@ -141,13 +164,16 @@ small,
   height: 100%;
   font-size: 10.5px;
 }
+
 .tab[aria-current] {
   color: var(--accent-text);
 }
+
 .tab .bi {
   width: 21px;
   height: 21px;
 }
+
 .notice {
   display: grid;
   justify-items: center;
@@ -155,6 +181,7 @@ small,
   padding: 120px 32px 0;
   text-align: center;
 }
+
 .notice > .bi,
 .sheet > .bi {
   width: 44px;

@@ -1,11 +1,13 @@
 .link {
   color: var(--link);
 }
+
 .inline-links {
   display: flex;
   flex-wrap: wrap;
   gap: 8px 14px;
 }
+
 .button,
 .chip,
 ::part(chip) {
@@ -24,14 +26,17 @@
   text-decoration: none;
   white-space: nowrap;
 }
+
 .button {
   background: var(--accent);
   color: #fff;
 }
+
 .chip.selected {
   background: var(--text);
   color: var(--page);
 }
+
 .chips,
 ::part(chips) {
   display: flex;
@@ -42,9 +47,11 @@
   list-style: none;
   scrollbar-width: none;
 }
+
 .chips > * {
   flex: none;
 }
+
 .search {
   display: flex;
   align-items: center;
@@ -54,6 +61,7 @@
   border-radius: 20px;
   background: var(--fill);
 }
+
 .search input {
   flex: 1;
   min-width: 0;
@@ -61,14 +69,23 @@
   outline: 0;
   font-size: 16px;
 }
+
 .search:focus-within {
   outline: 2px solid var(--accent-text);
 }
+
 .reply {
   display: flex;
   gap: 8px;
   padding: 10px 14px;
 }
+
+[data-practice-page="chat"] .reply {
+  position: sticky;
+  bottom: var(--tab-bar-height);
+  background: var(--page);
+}
+
 .reply input {
   flex: 1;
   min-width: 0;
@@ -77,20 +94,24 @@
   border-radius: 22px;
   background: var(--fill);
 }
+
 .form {
   display: grid;
   gap: 16px;
   padding: 14px;
 }
+
 .form h1 {
   padding: 28px 0 0;
   font-size: 26px;
 }
+
 .form label {
   display: grid;
   gap: 6px;
   font-weight: 600;
 }
+
 .form :is(input, textarea) {
   padding: 12px;
   border: 1px solid var(--muted);
@@ -99,21 +120,26 @@
   font-weight: 400;
   resize: none;
 }
+
 .form .button,
 .sheet :is(.button, .chip) {
   min-height: 44px;
 }
+
 .note {
   padding: 12px 14px;
   border-radius: 10px;
   background: var(--fill);
 }
+
 .note b {
   white-space: nowrap;
 }
+
 .error {
   color: light-dark(#b91c1c, #f87171);
 }
+
 .banner {
   display: flex;
   align-items: center;

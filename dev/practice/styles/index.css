@@ -1,4 +1,5 @@
 @import "./base.css";
 @import "./controls.css";
+@import "./media.css";
 @import "./content.css";
 @import "./overlays.css";

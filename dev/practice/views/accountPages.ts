@@ -5,6 +5,13 @@ import { TEST_LOGIN } from "../testLogin";
 import { renderAccountRow, renderChip, renderReplyForm, renderRowContent } from "./controls";
 import { renderProfile } from "./listPages";
 
+const LAST_MESSAGES = [
+  "See you on Saturday!",
+  "Two seats saved.",
+  "Great, see you there.",
+  "You are on the list.",
+  "Glad you can make it.",
+];
 const ACTIVITIES = ["liked your comment", "replied to you", "mentioned you", "shared a new post"];
 
 /** The rows are buttons, so only the router reveals where they lead. */
@@ -12,7 +19,7 @@ export function renderInbox(getChatUrl: (id: string) => string): Page {
   const rows = createMixedPosts(8).map(
     (post) =>
       html`<button class="row" data-practice="chat-link" data-target="${getChatUrl(post.id)}">
-        ${renderRowContent(post.author, `See you on Saturday! · ${post.age}`)}
+        ${renderRowContent(post.author, `${pickValue(LAST_MESSAGES, post.seed)} · ${post.age}`)}
       </button>`,
   );
   return {
@@ -24,7 +31,7 @@ export function renderInbox(getChatUrl: (id: string) => string): Page {
 }
 
 export function renderChat(context: RequestContext, attachment?: Content): Page {
-  const { author, topic } = findRoutePost(context);
+  const { author, topic, seed } = findRoutePost(context);
   const messages = [
     `Are you still into ${topic}?`,
     "Very much so.",
@@ -40,7 +47,7 @@ export function renderChat(context: RequestContext, attachment?: Content): Page 
     "Can I bring a friend?",
     "Of course.",
     "Then count us in.",
-    "See you on Saturday!",
+    pickValue(LAST_MESSAGES, seed),
   ];
   const content = html`<div role="navigation">
       ${renderAccountRow(context.site, author, "Active today")}

@@ -45,11 +45,15 @@ const SCENES = [
   ],
 ];
 
-const SKY_HUES = [12, 28, 42, 150, 175, 198, 215, 250, 330, 350];
+const SKY_HUES = [12, 28, 42, 150, 175, 198, 215, 250, 280, 330, 350];
+
+export function getSkyHue(seed: number): number {
+  return pickValue(SKY_HUES, seed);
+}
 
 // Colours are SVG attributes because a strict CSP blocks style attributes.
 export function renderPicture(seed: number): Html {
-  const hue = pickValue(SKY_HUES, seed >>> 4);
+  const hue = getSkyHue(seed);
   const layers = pickValue(SCENES, seed).map(
     (path, depth) =>
       html`<path d="${path}" fill="hsl(${hue - depth * 10} 42% ${58 - depth * 17}%)" />`,

@@ -1,6 +1,7 @@
 import { createMixedPosts, findRoutePost } from "../engine/content";
 import { type Content, type Html, html } from "../engine/html";
 import type { Page, Post, RequestContext } from "../engine/types";
+import { getSkyHue } from "./artwork";
 import { renderAccountRow } from "./controls";
 import { renderReactions } from "./lists";
 
@@ -22,7 +23,7 @@ export interface PagerOptions {
 /** The client attaches a canvas stream while the element is in the viewport. */
 export function renderVideo(post: Post): Html {
   return html`<video
-    data-hue="${post.seed % 360}"
+    data-hue="${getSkyHue(post.seed)}"
     aria-label="${post.title}"
     muted
     playsinline
