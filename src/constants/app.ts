@@ -1,0 +1,2 @@
+/** The product name is not translated. */
+export const APP_NAME = "Errand";

@@ -1,0 +1,40 @@
+import type { UrlPolicy } from "@/types/verdict";
+
+import { isOnBlockedUrl, type NoticeVerdict, type PageState } from "./pageState";
+
+/** A route that bounces is loaded this often at most, since sites ban addresses that loop. */
+export const MAX_UNTOUCHED_LOADS = 2;
+
+/** What Back does on a notice. */
+export type NoticeExit =
+  /** The page never moved. */
+  | "dismiss"
+  /** The guard returns to the last allowed page. */
+  | "restore"
+  /** The route bounced by itself: load it once more. */
+  | "retry-route"
+  /** Sign-in ended on the feed: load the route, not the sign-in page. */
+  | "continue-to-route"
+  /** There is no page to return to. */
+  | "none";
+
+export function isSignInUrl(url: string, policy: UrlPolicy): boolean {
+  const verdict = policy(url);
+  return verdict.kind === "allow" && verdict.isSignIn;
+}
+
+export function getNoticeVerdict(page: PageState): NoticeVerdict | undefined {
+  if (page.commandUrl !== undefined) return undefined;
+  return page.refusal ?? page.guardBlock ?? page.viewBlock;
+}
+
+export function getNoticeExit(page: PageState, policy: UrlPolicy): NoticeExit {
+  if (getNoticeVerdict(page)?.kind === "feed") {
+    if (page.untouchedLoadCount >= MAX_UNTOUCHED_LOADS) return "none";
+    if (page.currentUrl === undefined) return "retry-route";
+    if (isSignInUrl(page.currentUrl, policy)) return "continue-to-route";
+    if (page.untouchedLoadCount > 0) return "retry-route";
+  }
+  if (page.currentUrl === undefined) return "none";
+  return isOnBlockedUrl(page) ? "restore" : "dismiss";
+}

@@ -1,0 +1,8 @@
+export interface Clock {
+  /** Epoch milliseconds. The user can change it. */
+  getWallTime(): number;
+  /** Milliseconds from an arbitrary origin. It never jumps, but may stand still in device sleep. */
+  getMonotonicTime(): number;
+  /** Returns a function that cancels the timer. */
+  startTimer(delayMs: number, callback: () => void): () => void;
+}

@@ -1,0 +1,143 @@
+// Format 1 of the stored records; see docs/data.md. Instants are epoch milliseconds.
+import * as v from "valibot";
+
+import { DAILY_LIMIT_MINUTES, SESSION_MINUTES } from "@/constants/limits";
+import { ROUTE_IDS } from "@/constants/routes";
+
+function defineInteger({ min, max }: { min: number; max: number }) {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+}
+
+const uuid = v.pipe(v.string(), v.uuid());
+const instant = v.number();
+const duration = v.pipe(v.number(), v.minValue(0));
+const localDate = v.pipe(v.string(), v.isoDate());
+const localTime = v.pipe(v.string(), v.isoTime());
+const weekdays = v.array(defineInteger({ min: 0, max: 6 }));
+const routeId = v.picklist(ROUTE_IDS);
+
+const session = v.object({
+  id: uuid,
+  platformId: v.string(),
+  profileId: uuid,
+  routeId,
+  plannedMin: defineInteger(SESSION_MINUTES),
+  startedAt: instant,
+  endedAt: v.nullable(instant),
+  extended: v.boolean(),
+  state: v.picklist(["active", "expired", "ended"]),
+  extensionMin: duration,
+  activeMs: duration,
+  lastSeenAt: instant,
+  /** The `activeMs` at which a routine that started mid-session expires it. */
+  routineDeadlineMs: v.nullable(duration),
+});
+
+const dailyUsage = v.object({ date: localDate, focusedMin: duration, focusedMs: duration });
+
+/** Records that exist once. */
+export const SINGLETON_SCHEMAS = {
+  settings: v.object({
+    onboarded: v.boolean(),
+    language: v.string(),
+    dailyLimitMin: defineInteger(DAILY_LIMIT_MINUTES),
+    defaultSessionMin: defineInteger(SESSION_MINUTES),
+    ytAdsFilter: v.boolean(),
+    timerPresets: v.array(defineInteger(SESSION_MINUTES)),
+  }),
+  entitlement: v.object({
+    isPro: v.boolean(),
+    productId: v.nullable(v.string()),
+    expiresAt: v.nullable(instant),
+    lastCheckedAt: instant,
+  }),
+  /** Holds the day totals that the session changed, so that one write saves both. */
+  openSession: v.nullable(v.object({ ...session.entries, usage: v.array(dailyUsage) })),
+  siteStores: v.object({
+    /** Fixed by the first session, so that a web engine update does not strand the logins. */
+    mode: v.nullable(v.picklist(["isolated", "shared"])),
+    /** Storage keys to remove at the next launch. */
+    retiredKeys: v.array(uuid),
+  }),
+  blockPause: v.nullable(v.object({ resumeAt: instant })),
+};
+
+export const COLLECTION_SCHEMAS = {
+  platformPrefs: v.object({
+    platformId: v.string(),
+    enabled: v.boolean(),
+    hideFeeds: v.boolean(),
+    /** The ids of the hide rules in force. Empty means all of them. */
+    customHidden: v.array(v.string()),
+    lastProfileId: v.nullable(uuid),
+  }),
+  profiles: v.object({
+    id: uuid,
+    platformId: v.string(),
+    label: v.string(),
+    storageKey: uuid,
+    createdAt: instant,
+    /** Which of a platform's separate domains the account lives on. */
+    domain: v.nullable(v.string()),
+  }),
+  usage: dailyUsage,
+  routines: v.object({
+    id: uuid,
+    name: v.string(),
+    type: v.picklist(["focus", "sleep"]),
+    days: weekdays,
+    start: localTime,
+    end: localTime,
+    allowedRoutes: v.array(routeId),
+    enabled: v.boolean(),
+  }),
+  blockSelections: v.object({
+    id: uuid,
+    systemToken: v.string(),
+    label: v.string(),
+    enabled: v.boolean(),
+  }),
+  drafts: v.object({
+    id: uuid,
+    platformId: v.string(),
+    text: v.string(),
+    createdAt: instant,
+    updatedAt: instant,
+  }),
+  reminders: v.object({
+    id: uuid,
+    title: v.string(),
+    platformId: v.string(),
+    time: localTime,
+    repeatDays: weekdays,
+    date: v.nullable(localDate),
+    draftId: v.nullable(uuid),
+    /** Empty while nothing is scheduled. */
+    notificationId: v.string(),
+    enabled: v.boolean(),
+  }),
+};
+
+export type SingletonName = keyof typeof SINGLETON_SCHEMAS;
+export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
+export type CollectionItem<Name extends CollectionName> = v.InferOutput<
+  (typeof COLLECTION_SCHEMAS)[Name]
+>;
+
+export type Singletons = {
+  [Name in SingletonName]: v.InferOutput<(typeof SINGLETON_SCHEMAS)[Name]>;
+};
+/** Each collection is keyed by `id`, or else by `date` or `platformId`. */
+export type Records = Singletons & {
+  [Name in CollectionName]: Record<string, CollectionItem<Name>>;
+};
+
+export type Session = v.InferOutput<typeof session>;
+export type Settings = Singletons["settings"];
+export type Entitlement = Singletons["entitlement"];
+export type PlatformPref = CollectionItem<"platformPrefs">;
+export type AccountProfile = CollectionItem<"profiles">;
+export type DailyUsage = CollectionItem<"usage">;
+export type Routine = CollectionItem<"routines">;
+export type Draft = CollectionItem<"drafts">;
+export type Reminder = CollectionItem<"reminders">;
