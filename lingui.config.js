@@ -1,0 +1,16 @@
+const { formatter } = require("@lingui/format-po");
+
+/** @type {import("@lingui/conf").LinguiConfig} */
+module.exports = {
+  rootDir: __dirname,
+  locales: ["en", "es", "de", "ja", "ko", "zh-Hans"],
+  sourceLocale: "en",
+  catalogs: [
+    {
+      path: "<rootDir>/locale/{locale}/messages",
+      include: ["<rootDir>/src", "<rootDir>/device"],
+      exclude: ["**/*.d.ts"],
+    },
+  ],
+  format: formatter({ lineNumbers: false }),
+};

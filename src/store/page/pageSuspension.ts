@@ -1,0 +1,71 @@
+import type { StoreApi } from "zustand/vanilla";
+
+import { SECOND_MS } from "@/constants/time";
+import { getNoticeVerdict } from "@/lib/page/notice";
+import { createPageState, getRetryUrl } from "@/lib/page/pageState";
+import type { GuardCommand } from "@/types/guard";
+
+import type { SessionStore } from "../sessionStore";
+import type { TimeStore } from "../timeStore";
+import type { WebSessionState } from "./webSessionState";
+
+export const ACKNOWLEDGE_TIMEOUT_MS = SECOND_MS;
+
+interface SuspensionContext {
+  state: StoreApi<WebSessionState>;
+  sessions: SessionStore;
+  time: TimeStore;
+  sendCommand(command: GuardCommand): void;
+}
+
+/** Keeps the page silent whenever the user cannot see it. */
+export function watchPageSuspension({ state, sessions, time, sendCommand }: SuspensionContext) {
+  let suspendedDocumentId: string | undefined;
+  let isAcknowledged = false;
+  let discardTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Under "Time's up", unmounting is the only stop that needs no help from the page. */
+  function updateDiscardTimer(isExpired: boolean) {
+    if (isExpired && !isAcknowledged && time.state.getState().isForeground) {
+      const discardView = () => state.setState({ isViewDiscarded: true });
+      discardTimer ??= setTimeout(discardView, ACKNOWLEDGE_TIMEOUT_MS);
+    } else {
+      clearTimeout(discardTimer);
+      discardTimer = undefined;
+    }
+  }
+
+  function syncSuspension() {
+    const { page, dialog, isScreenFocused, isSuspended, isViewDiscarded } = state.getState();
+    const isExpired = sessions.state.getState().session?.state === "expired";
+    const isVisible = isScreenFocused && time.state.getState().isForeground;
+    const hasOverlay = Boolean(dialog ?? (page && (page.hasFailed || getNoticeVerdict(page))));
+    const shouldSuspend = isExpired || hasOverlay || !isVisible;
+
+    // A document that loaded during the suspension has not had the command yet.
+    if (shouldSuspend && (!isSuspended || page?.guard?.documentId !== suspendedDocumentId)) {
+      suspendedDocumentId = page?.guard?.documentId;
+      isAcknowledged = false;
+      sendCommand({ type: "suspend" });
+    }
+    if (!shouldSuspend && isSuspended) sendCommand({ type: "resume" });
+    updateDiscardTimer(isExpired);
+
+    if (page && isViewDiscarded && !isExpired) {
+      state.setState({ isViewDiscarded: false, page: createPageState(getRetryUrl(page), page) });
+    } else if (shouldSuspend !== isSuspended) {
+      state.setState({ isSuspended: shouldSuspend });
+    }
+  }
+
+  state.subscribe(syncSuspension);
+  sessions.state.subscribe(syncSuspension);
+  time.onForegroundChange(syncSuspension);
+
+  return {
+    acknowledgeSuspension() {
+      isAcknowledged = true;
+      syncSuspension();
+    },
+  };
+}

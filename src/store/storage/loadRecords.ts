@@ -1,0 +1,77 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as v from "valibot";
+
+import { DAY_MS } from "@/constants/time";
+import { findPlatform } from "@/platforms";
+import {
+  COLLECTION_SCHEMAS,
+  SINGLETON_SCHEMAS,
+  type CollectionName,
+  type Records,
+} from "@/types/records";
+
+import { createDefaultRecords, FORMAT_VERSION, parseKey } from "./format";
+
+const SESSION_RETENTION_MS = 90 * DAY_MS;
+
+const schemasByGroup = new Map<string, v.GenericSchema<unknown, object | null>>(
+  Object.entries({ ...SINGLETON_SCHEMAS, ...COLLECTION_SCHEMAS }),
+);
+
+const envelopeSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ version: v.number(), data: v.optional(v.unknown()) }),
+);
+
+export class NewerFormatError extends Error {}
+
+export interface LoadResult {
+  records: Records;
+  /** Values that failed validation, by key. */
+  damagedValues: Map<string, string>;
+  expiredKeys: string[];
+}
+
+function isCollectionName(group: string): group is CollectionName {
+  return group in COLLECTION_SCHEMAS;
+}
+
+/** Undefined if `value` is damaged. */
+function parseRecord(group: string, value: string): object | undefined {
+  const envelope = v.safeParse(envelopeSchema, value);
+  const schema = schemasByGroup.get(group);
+  if (!envelope.success || !schema) return undefined;
+  const { version, data } = envelope.output;
+  if (version > FORMAT_VERSION) {
+    throw new NewerFormatError(`"${group}" has format ${version}; expected ${FORMAT_VERSION}.`);
+  }
+  const { success, output: record } = v.safeParse(schema, data);
+  if (!success || record === null) return undefined;
+  const hasUnknownPlatform = "platformId" in record && !findPlatform(String(record.platformId));
+  return hasUnknownPlatform ? undefined : record;
+}
+
+/** Only reads, so a failure or a newer format leaves storage exactly as it was. */
+export async function loadRecords(now: number): Promise<LoadResult> {
+  const recordKeys: string[] = [];
+  const expiredKeys: string[] = [];
+  for (const key of await AsyncStorage.getAllKeys()) {
+    const { group, id } = parseKey(key);
+    if (schemasByGroup.has(group)) recordKeys.push(key);
+    if (group === "sessions" && Number(id) < now - SESSION_RETENTION_MS) expiredKeys.push(key);
+  }
+
+  const records = createDefaultRecords();
+  const damagedValues = new Map<string, string>();
+  for (const [key, value] of await AsyncStorage.multiGet(recordKeys)) {
+    // iOS answers null for a listed key whose file is gone, after a kill during its removal.
+    if (value === null) continue;
+    const { group, id } = parseKey(key);
+    const record = parseRecord(group, value);
+    if (!record) damagedValues.set(key, value);
+    else if (isCollectionName(group)) Object.assign(records[group], { [id]: record });
+    else Object.assign(records, { [group]: record });
+  }
+  return { records, damagedValues, expiredKeys };
+}
