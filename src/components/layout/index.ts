@@ -1,0 +1,3 @@
+export { BackHeader, CloseHeader, EditorHeader, Header } from "./Header";
+export { BottomInset, GroupedScreen, Screen } from "./Screen";
+export { ListScreen } from "./ListScreen";
