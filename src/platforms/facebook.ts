@@ -18,7 +18,12 @@ export const facebook: Platform = {
   searchUrl: "https://m.facebook.com/search_results/?q={query}",
   searchShortcuts: [{ prefix: "@", kind: "account", url: "https://m.facebook.com/{name}" }],
   routes: defineRoutes({
-    search: { description: DESCRIPTIONS.search, betaReason: BETA_REASONS.unconfirmedOnPhones },
+    search: {
+      url: "https://m.facebook.com/search/",
+      emptyQueryLabel: /* i18n */ "Open search",
+      description: DESCRIPTIONS.search,
+      betaReason: BETA_REASONS.unconfirmedOnPhones,
+    },
     timed: {
       url: "https://m.facebook.com/bookmarks/",
       description: /* i18n */ "The menu, with your groups and saved posts",
@@ -66,10 +71,8 @@ export const facebook: Platform = {
   ],
   singlePatterns: ["/{reel,reels}/:id/**"],
 
-  // Groups and profiles use the same markup.
-  feedContainers: [
-    { selector: "[data-type=vscroller]>[data-tracking-duration-id]", paths: ["/", "/home.php"] },
-  ],
+  // No markup is known that only a feed uses.
+  feedContainers: [],
   hideRules: [
     {
       id: "reels-tab",

@@ -68,7 +68,8 @@ export const instagram: Platform = {
   blockedPatterns: ["/", "/explore/**", "/{reel,reels,popular}", "/reels/audio/**"],
   singlePatterns: ["/{reel,reels}/:id/**", "/*/reel/:id/**"],
 
-  feedContainers: [{ selector: "main", paths: ["/explore", "/reels"] }],
+  // The feed can render before the URL changes. These pages never use its markup.
+  feedContainers: [{ selector: "main article", paths: ["/explore/search", "/accounts/edit"] }],
   hideRules: [
     { id: "reels-tab", name: /* i18n */ "Reels tab", targets: ['a[href="/reels/"]'] },
     {

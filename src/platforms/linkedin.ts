@@ -61,16 +61,16 @@ export const linkedin: Platform = {
     profile: ["/{me,in/me,profile/in/me}/**"],
   },
   permalinkRewrites: {
-    "/feed?highlightedUpdateUrn=:id": "https://www.linkedin.com/feed/update/{id}/",
+    "/feed?highlightedUpdateUrn=urn:li::id": "https://www.linkedin.com/feed/update/urn:li:{id}/",
   },
   // Not /feed/**, because single posts are under /feed/update/.
   blockedPatterns: ["/", "/{feed,home}", "/{feed/hashtag,top-content}/**"],
 
-  // A single post uses the same markup.
+  // The home feed can render behind the composer. A single post uses the same markup.
   feedContainers: [
     {
       selector: ":is(ol.feed-container,ol#feed-container,[data-testid=mainFeed])",
-      paths: ["/", "/{feed,preload/sharebox}"],
+      paths: ["/preload/sharebox"],
     },
   ],
   hideRules: [

@@ -58,7 +58,7 @@ export const naver: Platform = {
   blockedPatterns: [
     "{www.,m.,}naver.com/",
     `${FEED_SERVICES}/`,
-    `${FEED_SERVICES}/{home,ns/home,index,main,main/main}{.naver,.nhn,}`,
+    `${FEED_SERVICES}/{home,ns/home,index,main,main/main,webtoon,webtoon/weekday}{.naver,.nhn,}`,
     "*.blog.naver.com/{Recommendation,ThemePost}.{naver,nhn}",
     "{www.,m.,}naver.com/shorts/**?!mediaId&!seedMediaId",
     "*.clip.naver.com/contents?!mediaId&!seedMediaId",
@@ -70,6 +70,7 @@ export const naver: Platform = {
     "*.clip.naver.com/contents?seedMediaId=:id",
   ],
 
+  // No markup is known that only a feed uses.
   feedContainers: [],
   hideRules: [
     {

@@ -60,6 +60,7 @@ export const pinterest: Platform = {
     ...FACEBOOK_SIGN_IN,
     ...LINE_SIGN_IN,
   ],
+  allowedPatterns: ["{help,policy}.pinterest.com"],
   // Profile has no entry: it shares /me/ with Timed browsing, so that page is free.
   purposePatterns: {
     messages: ["/{messages,inbox}/**"],

@@ -67,8 +67,8 @@ export const reddit: Platform = {
     "/r/{*+,}{popular,all}{+*,}/**",
   ],
 
-  // A single community uses the same element.
-  feedContainers: [{ selector: "shreddit-feed", paths: ["/", "/r/{popular,all}"] }],
+  // The feed can render before the URL changes. These pages never use its markup.
+  feedContainers: [{ selector: "shreddit-feed", paths: ["/r/*/comments/*/**", "/submit"] }],
   hideRules: [
     {
       ...HIDE_RULE_LABELS.feedTabs,

@@ -44,6 +44,7 @@ export const snapchat: Platform = {
   blockedPatterns: ["{www.,story.,}snapchat.com/", "/{spotlight,discover,stories,explore}"],
   singlePatterns: ["/{@*/,}spotlight/:id/**"],
 
+  // No markup is known that only a feed uses.
   feedContainers: [],
   hideRules: [
     {

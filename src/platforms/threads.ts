@@ -67,7 +67,7 @@ export const threads: Platform = {
   feedContainers: [
     {
       selector: "#barcelona-page-layout [data-column-scrollable]",
-      paths: ["/", "/{for_you,intent/post}"],
+      paths: ["/intent/post"],
     },
   ],
   hideRules: [

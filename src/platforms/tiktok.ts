@@ -67,6 +67,7 @@ export const tiktok: Platform = {
     ...LINE_SIGN_IN,
   ],
   followedFeedPatterns: ["/{following,friends}"],
+  allowedPatterns: ["support.tiktok.com"],
   purposePatterns: {
     notifications: ["/inbox/**"],
     messages: ["/{messages,inbox}/**"],
@@ -76,7 +77,8 @@ export const tiktok: Platform = {
   blockedPatterns: ["/", "/{foryou,explore,discover,channel,trending,live,music,share/music}/**"],
   singlePatterns: [VIDEO_PAGE, "/embed/{v2/,}:id", "/v/:id.html"],
 
-  feedContainers: [],
+  // The feed can render before the URL changes. These pages never use its markup.
+  feedContainers: [{ selector: "[data-e2e^=video-slide-]", paths: ["/{search,tag}/**", "/@*"] }],
   hideRules: [
     {
       ...HIDE_RULE_LABELS.homeTab,

@@ -65,7 +65,7 @@ export const x: Platform = {
   allowedPatterns: ["/intent/{post,tweet}?in_reply_to", "help.{x,twitter}.com"],
   purposePatterns: {
     post: ["/{compose,intent}/{post,tweet}/**", "/i/foundmedia/**"],
-    messages: ["/{i/chat,messages}/**", "/i/foundmedia/**"],
+    messages: ["/{i/chat,messages}/**"],
     notifications: ["/{notifications,i/timeline}/**"],
     profile: ["/settings/profile/**"],
   },
@@ -83,6 +83,7 @@ export const x: Platform = {
     "/{*,i/web}/status/:id/{mediaViewer,video/*}",
   ],
 
+  // No markup is known that only a feed uses.
   feedContainers: [],
   hideRules: [
     { ...HIDE_RULE_LABELS.homeTab, targets: ["[data-testid=AppTabBar_Home_Link]"] },

@@ -65,8 +65,8 @@ export const xiaohongshu: Platform = {
   blockedPatterns: ["/", "/{explore,red_video}", "/livelist/**"],
   singlePatterns: ["/red_video/:id"],
 
-  // A note opens as an overlay on the feed. Search results use the same cards.
-  feedContainers: [{ selector: "#exploreFeeds", paths: ["/", "/explore/**"] }],
+  // A note opens as an overlay on the feed.
+  feedContainers: ["#exploreFeeds"],
   hideRules: [
     {
       ...HIDE_RULE_LABELS.feedTabs,

@@ -6,6 +6,7 @@ const INVISIBLE_CHARACTERS =
 
 // Emoji sequences, Persian and Indic scripts need joiners; after ASCII they have no meaning.
 const STRAY_JOINERS = /(^|[\s!-~])[\u200c\u200d]+/g;
+const STRAY_VARIATION_SELECTORS = /(^|\s)[\ufe00-\ufe0f]+/g;
 
 const FULL_WIDTH_ASCII = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
@@ -16,6 +17,7 @@ export function cleanInput(input: string): string {
     .replace(SURROGATE_PAIR_OR_HALF, "$1")
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(STRAY_JOINERS, "$1")
+    .replace(STRAY_VARIATION_SELECTORS, "$1")
     .replace(/\s+/g, " ")
     .trim()
     .normalize("NFC");

@@ -11,9 +11,15 @@ const LINK_DELIMITERS = /["<>`«»，！；（）\u2010-\u2bff\u3001-\u3004\u300
 const ID_BEFORE_CJK_TEXT = /([a-z\d][\w-]{4}[a-z\d])(?=[\u3040-\u9fff\uac00-\ud7af])/gi;
 
 const SPACED_SCHEME = /(https?) ?: ?\/ ?\/ ?/gi;
+const SPACED_HOST = /:\/\/[\w-]+(?: ?\. ?[\w-]+)+(?= ?\/)/g;
 const SPACE_BEFORE_PATH = / (?=[/?][\w@])/g;
-const WORD_BEFORE_SCHEME = /(\w)(?=https?:\/\/)/gi;
-const LINK_CANDIDATE = /https?:\/\/\S+|[\w@-][\w@.-]*(?:[/?]\S*)?/gi;
+const WORD_BEFORE_SCHEME = /([\w@:.-])(?=https?:\/\/)/gi;
+
+// Only a last word that looks like an id, with a digit and six or more characters, joins the path.
+const SPACE_BEFORE_ID = /(\w\/) (?=\S*\d)(?=[\w-]{6}\S*$)/;
+
+// A candidate includes "@" and ":", so that "ann@x.com" and "site:x.com/ann" stay single words.
+const LINK_CANDIDATE = /https?:\/\/\S+|[\w@-][\w@:.-]*(?:[/?]\S*)?/gi;
 const APP_LINK = /^(?!https?:)[a-z][a-z\d+.-]*:\/\/\S*$/i;
 
 function countOccurrences(text: string, character: string): number {
@@ -48,15 +54,17 @@ function isSchemelessLink(
 function normalizeLink(link: string): string | undefined {
   const parsedUrl = parseUrl(link);
   if (!parsedUrl) return undefined;
-  const { url, host } = parsedUrl;
-  return `https://${host}${url.port && `:${url.port}`}${url.pathname}${url.search}${url.hash}`;
+  const { href, host } = parsedUrl;
+  return href.replace(/^https?:\/\/[^/]*?(?=(:\d+)?\/)/, () => `https://${host}`);
 }
 
 /** Rewrites `text` so that each link has spaces around it and none inside. */
 function separateLinks(text: string): string {
   return convertFullWidth(text.replace(LINK_DELIMITERS, " "))
     .replace(SPACED_SCHEME, "$1://")
+    .replace(SPACED_HOST, (host) => host.replace(/ /g, ""))
     .replace(SPACE_BEFORE_PATH, "")
+    .replace(SPACE_BEFORE_ID, "$1")
     .replace(WORD_BEFORE_SCHEME, "$1 ")
     .replace(ID_BEFORE_CJK_TEXT, "$1 ")
     .trim();

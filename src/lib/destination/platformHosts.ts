@@ -1,11 +1,11 @@
 import { parseUrl } from "@/lib/urlPolicy/parseUrl";
-import { compileHosts } from "@/lib/urlPolicy/pattern";
+import { compileGlobs } from "@/lib/urlPolicy/pattern";
 import type { Platform } from "@/types/platform";
 
 /** Finds the platform that owns the host of `url`. Identity providers' hosts do not count. */
 export function findPlatformByUrl(platforms: Platform[], url: string): Platform | undefined {
   const host = parseUrl(url)?.host;
-  return host ? platforms.find(({ hosts }) => compileHosts(hosts).test(host)) : undefined;
+  return host ? platforms.find(({ hosts }) => compileGlobs(hosts).test(host)) : undefined;
 }
 
 /** Finds the entry of `platform.profileDomains` that `url` is on. */
@@ -24,6 +24,7 @@ export function applyProfileDomain(
   const parsedUrl = parseUrl(url);
   const currentDomain = findProfileDomain(platform, url);
   if (!parsedUrl || !currentDomain) return url;
-  parsedUrl.url.hostname = parsedUrl.host.slice(0, -currentDomain.length) + profileDomain;
-  return parsedUrl.url.href;
+  const movedUrl = new URL(url);
+  movedUrl.hostname = parsedUrl.host.slice(0, -currentDomain.length) + profileDomain;
+  return movedUrl.href;
 }

@@ -1,14 +1,14 @@
 // Compiles the `host/path?query` pattern notation that docs/platforms.md describes.
 import type { UrlRules } from "@/types/urlRules";
 
-import { type ParsedUrl, parseUrl } from "./parseUrl";
+import { getQueryValues, type ParsedUrl, parseUrl } from "./parseUrl";
 
 export interface PlatformUrl extends ParsedUrl {
   isOwnHost: boolean;
 }
 
 /** Returns the captured text, "" for a match without a capture, or undefined for no match. */
-export type PatternMatcher = (url: PlatformUrl) => string | undefined;
+type PatternMatcher = (url: PlatformUrl) => string | undefined;
 
 /**
  * How many values of a repeated query key must match. Sites differ in which one they read, so
@@ -16,9 +16,18 @@ export type PatternMatcher = (url: PlatformUrl) => string | undefined;
  */
 type Quantifier = "every" | "some";
 
+/** `createResult` receives the captured text and the URL that matched one of `patterns`. */
+export type PatternRule<Result> = [
+  patterns: string[] | undefined,
+  createResult: (capture: string, url: string) => Result,
+  quantifier?: Quantifier,
+];
+
+const MAX_CACHED_HOSTS = 32;
+
 const GLOB_TOKEN = /^\*\.|\/\*\*|:(?:id|url|locale)|[^\w/]/g;
 
-function translateGlob(glob: string, wildcard = "[^/]"): string {
+function translateGlob(glob: string, wildcard: string): string {
   const translations: Record<string, string> = {
     "*.": "(?:[\\w.-]+\\.)?",
     "/**": "(?:/.*)?",
@@ -33,8 +42,9 @@ function translateGlob(glob: string, wildcard = "[^/]"): string {
   return glob.replace(GLOB_TOKEN, (token) => translations[token] ?? `\\${token}`);
 }
 
-function compileGlob(glob: string, wildcard?: string): RegExp {
-  return new RegExp(`^${translateGlob(glob, wildcard)}$`, "is");
+/** The result matches a whole string against any of `globs`, ignoring case. */
+export function compileGlobs(globs: string[], wildcard = "[^/]"): RegExp {
+  return new RegExp(`^(?:${globs.map((glob) => translateGlob(glob, wildcard)).join("|")})$`, "is");
 }
 
 /** True if `query` uses `operator` and all its other words are operators or exclusions too. */
@@ -45,13 +55,12 @@ function isOperatorOnlyQuery(query: string, operator: string): boolean {
 
 function compileQueryCondition(condition: string, quantifier: Quantifier): PatternMatcher {
   const [, negation, key = "", operator, operand = ""] = /(!?)(\w+)(.?)(.*)/.exec(condition) ?? [];
-  const valueRegExp = compileGlob(operand || "*", ".");
+  const valueRegExp = compileGlobs([operand || "*"], ".");
   const matchesValue = (value: string) =>
     operator === "~" ? isOperatorOnlyQuery(value, operand) : valueRegExp.test(value);
 
-  return ({ url }) => {
-    const values = url.searchParams.getAll(key).map((value) => value.trim());
-    if (values.length === 0) values.push("");
+  return (url) => {
+    const values = getQueryValues(url, key);
     const isMatch = values[quantifier]((value) =>
       negation ? !value : value && matchesValue(value),
     );
@@ -59,59 +68,65 @@ function compileQueryCondition(condition: string, quantifier: Quantifier): Patte
   };
 }
 
-function compilePattern(pattern: string, quantifier: Quantifier = "some"): PatternMatcher {
+function compilePattern(pattern: string, quantifier: Quantifier) {
   const [, host, path, query] = /([^/]*)([^?]*)\??(.*)/.exec(pattern) ?? [];
-  const hostRegExp = host ? compileGlob(host) : undefined;
-  const pathRegExp = compileGlob(path === "/" ? "" : path || "/**");
+  const pathRegExp = compileGlobs([path === "/" ? "" : path || "/**"]);
   const conditions = query
     ? query.split("&").map((condition) => compileQueryCondition(condition, quantifier))
     : [];
 
-  return (url) => {
-    const isHostMatch = hostRegExp ? hostRegExp.test(url.host) : url.isOwnHost;
-    const pathMatch = isHostMatch && pathRegExp.exec(url.path);
-    if (!pathMatch) return undefined;
-
-    let capture = pathMatch[1] ?? "";
-    for (const matchCondition of conditions) {
-      const value = matchCondition(url);
-      if (value === undefined) return undefined;
-      capture ||= value;
-    }
-    return capture;
+  const matchPathAndQuery: PatternMatcher = (url) => {
+    if (!pathRegExp.test(url.path)) return undefined;
+    const captures = conditions.map((matchCondition) => matchCondition(url));
+    if (captures.includes(undefined)) return undefined;
+    return pathRegExp.exec(url.path)?.[1] ?? captures.join("");
   };
+  return [host && compileGlobs([host]), matchPathAndQuery] as const;
 }
 
-/** The first of `patterns` that matches gives the result. */
-export function compilePatterns(patterns: string[] = [], quantifier?: Quantifier): PatternMatcher {
-  const matchers = patterns.map((pattern) => compilePattern(pattern, quantifier));
-  return (url) => {
-    for (const matchPattern of matchers) {
-      const capture = matchPattern(url);
-      if (capture !== undefined) return capture;
+/** Creates a function that returns the result of the first rule that matches a URL. */
+export function compileRules<Result>(rules: PatternRule<Result>[]) {
+  const entries = rules.flatMap(([patterns = [], createResult, quantifier = "some"]) =>
+    patterns.map((pattern) => [...compilePattern(pattern, quantifier), createResult] as const),
+  );
+  // Host patterns cost the most, and a session visits few hosts.
+  const entriesByHost = new Map<string, typeof entries>();
+
+  function getEntries({ host, isOwnHost }: PlatformUrl) {
+    let hostEntries = entriesByHost.get(host);
+    if (!hostEntries) {
+      hostEntries = entries.filter(([hostRegExp]) =>
+        hostRegExp ? hostRegExp.test(host) : isOwnHost,
+      );
+      if (entriesByHost.size < MAX_CACHED_HOSTS) entriesByHost.set(host, hostEntries);
+    }
+    return hostEntries;
+  }
+
+  return (url: PlatformUrl): Result | undefined => {
+    for (const [, matchPathAndQuery, createResult] of getEntries(url)) {
+      const capture = matchPathAndQuery(url);
+      if (capture !== undefined) return createResult(capture, url.href);
     }
     return undefined;
   };
 }
 
-export function compileHosts(hosts: string[]): RegExp {
-  return new RegExp(`^(?:${hosts.map((host) => translateGlob(host)).join("|")})$`);
-}
-
 /** Creates a `parseUrl` that also applies the platform's `hosts` and `ignoredPathPrefix`. */
 export function createUrlParser({ hosts, ignoredPathPrefix }: UrlRules) {
-  const hostRegExp = compileHosts(hosts);
+  const hostRegExp = compileGlobs(hosts);
   const prefixRegExp =
     ignoredPathPrefix && new RegExp(`^(?:${translateGlob(ignoredPathPrefix)}(?=/|$))+`, "i");
 
   return (text: string, baseUrl?: string): PlatformUrl | undefined => {
     const parsedUrl = parseUrl(text, baseUrl);
     if (!parsedUrl) return undefined;
-    const { url, host, path } = parsedUrl;
+    const { href, host, path, search } = parsedUrl;
     const isOwnHost = hostRegExp.test(host);
     return {
-      url,
+      href,
       host,
+      search,
       path: isOwnHost && prefixRegExp ? path.replace(prefixRegExp, "") : path,
       isOwnHost,
     };
@@ -120,9 +135,9 @@ export function createUrlParser({ hosts, ignoredPathPrefix }: UrlRules) {
 
 export function createUrlMatcher(rules: UrlRules, patterns: string[]): (url: string) => boolean {
   const parsePlatformUrl = createUrlParser(rules);
-  const matchPatterns = compilePatterns(patterns);
+  const matchPatterns = compileRules([[patterns, () => true]]);
   return (text) => {
     const url = parsePlatformUrl(text);
-    return url !== undefined && matchPatterns(url) !== undefined;
+    return Boolean(url && matchPatterns(url));
   };
 }
