@@ -1,4 +1,4 @@
-import { expect, type Page, test } from "@playwright/test";
+import { expect, type Page, test as base } from "@playwright/test";
 
 import { TEST_LOGIN } from "../../dev/practice/testLogin";
 import { servePracticeSites, SITE_CASES } from "./practiceFixture";
@@ -10,9 +10,8 @@ const ROUTING_CASES = SITE_CASES.filter(({ name }) =>
 
 const getView = (page: Page, kind: string) => page.locator(`[data-practice-page="${kind}"]`);
 
-async function openPage(page: Page, url: string) {
-  await page.addInitScript(() => sessionStorage.setItem("app_wall_dismissed", "dismissed"));
-  await page.goto(url);
+function dismissAppWall(page: Page) {
+  return page.getByRole("button", { name: "Stay on the web" }).click();
 }
 
 async function signIn(page: Page, password = TEST_LOGIN.password) {
@@ -39,13 +38,34 @@ const GESTURES = {
   },
 };
 
-test.use({ testIdAttribute: "data-practice", hasTouch: true });
-test.beforeEach(({ page }) => servePracticeSites(page));
+// Each worker reuses one page, which saves starting a browser context for every test.
+const test = base.extend<object, { workerPage: Page }>({
+  workerPage: [
+    async ({ browser }, provide) => {
+      const page = await browser.newPage({ viewport: { width: 390, height: 844 }, hasTouch: true });
+      await servePracticeSites(page);
+      await provide(page);
+      await page.close();
+    },
+    { scope: "worker" },
+  ],
+  page: async ({ workerPage }, provide) => {
+    await provide(workerPage);
+    await workerPage.evaluate(() => {
+      localStorage.clear();
+      sessionStorage.clear();
+    });
+    await workerPage.context().clearCookies();
+  },
+});
+
+test.use({ testIdAttribute: "data-practice" });
 
 for (const { name, searchUrl } of ROUTING_CASES) {
   test(`${name} routes to the feed and back to the results`, async ({ page }) => {
     const query = `김치 & "rye" #1 🍞`;
-    await openPage(page, searchUrl + encodeURIComponent(query));
+    await page.goto(searchUrl + encodeURIComponent(query));
+    if (name === "reddit") await dismissAppWall(page);
     await page.getByTestId("feed-link").click();
     await expect(getView(page, "feed")).toBeVisible();
     await page.goBack();
@@ -59,7 +79,7 @@ for (const [url, landingKind] of [
   ["https://m.youtube.com/feed/library", "account"],
 ] as const) {
   test(`signing in from ${url} lands on the ${landingKind}`, async ({ page }) => {
-    await openPage(page, url);
+    await page.goto(url);
     await signIn(page);
     await expect(getView(page, landingKind)).toBeVisible();
     await expect
@@ -68,17 +88,17 @@ for (const [url, landingKind] of [
   });
 }
 
-test("a wrong password starts no session", async ({ page, context }) => {
-  await openPage(page, "https://www.reddit.com/login/");
+test("a wrong password starts no session", async ({ page }) => {
+  await page.goto("https://www.reddit.com/login/");
   await signIn(page, "wrong");
   await expect(page.getByRole("alert")).toBeVisible();
-  expect(await context.cookies()).toEqual([]);
+  expect(await page.context().cookies()).toEqual([]);
 });
 
 for (const url of ["https://m.youtube.com/shorts/a", "https://www.tiktok.com/@a/video/1"]) {
   for (const [gestureName, performGesture] of Object.entries(GESTURES)) {
     test(`a ${gestureName} pages ${url}`, async ({ page }) => {
-      await openPage(page, url);
+      await page.goto(url);
       await expect(page.locator("video").first()).not.toHaveJSProperty("currentTime", 0);
       await performGesture(page);
       await page.waitForURL((currentUrl) => currentUrl.href !== url);
@@ -87,10 +107,10 @@ for (const url of ["https://m.youtube.com/shorts/a", "https://www.tiktok.com/@a/
   }
 }
 
-test("a reel in an Instagram chat pages with no URL change", async ({ page, context }) => {
+test("a reel in an Instagram chat pages with no URL change", async ({ page }) => {
   const url = "https://www.instagram.com/direct/t/1/";
-  await context.addCookies([{ name: "practice_session", value: TEST_LOGIN.username, url }]);
-  await openPage(page, url);
+  await page.context().addCookies([{ name: "practice_session", value: TEST_LOGIN.username, url }]);
+  await page.goto(url);
   await page.getByTestId("chat-reel").click();
   await GESTURES.key(page);
   await expect(page.locator("[data-pager]")).toHaveAttribute("data-active-slide", "1");
@@ -98,7 +118,7 @@ test("a reel in an Instagram chat pages with no URL change", async ({ page, cont
 });
 
 test("YouTube opens the next video when one ends", async ({ page }) => {
-  await openPage(page, "https://m.youtube.com/watch?v=a");
+  await page.goto("https://m.youtube.com/watch?v=a");
   await page
     .locator("#movie_player")
     .evaluate((player) => player.setAttribute("data-duration", "0"));
@@ -108,12 +128,13 @@ test("YouTube opens the next video when one ends", async ({ page }) => {
 test("Reddit's app wall locks scrolling until it is dismissed", async ({ page }) => {
   await page.goto("https://www.reddit.com/r/hiking/");
   await expect(page.locator("body")).toHaveCSS("overflow", "hidden");
-  await page.getByRole("button", { name: "Stay on the web" }).click();
+  await dismissAppWall(page);
   await expect(page.locator("body")).toHaveCSS("overflow", "visible");
 });
 
 test("Reddit's shadow roots are attached after an in-page search", async ({ page }) => {
-  await openPage(page, "https://www.reddit.com/search/");
+  await page.goto("https://www.reddit.com/search/");
+  await dismissAppWall(page);
   await page.getByRole("searchbox").fill("rye");
   await page.keyboard.press("Enter");
   await expect(page.getByTestId("query")).toHaveText("rye");
@@ -121,7 +142,7 @@ test("Reddit's shadow roots are attached after an in-page search", async ({ page
 });
 
 test("a comment is shown as text", async ({ page }) => {
-  await openPage(page, "https://www.instagram.com/p/a/");
+  await page.goto("https://www.instagram.com/p/a/");
   await page.getByTestId("reply").fill("<b>Thanks</b>");
   await page.keyboard.press("Enter");
   await expect(page.getByText("<b>Thanks</b>")).toBeVisible();

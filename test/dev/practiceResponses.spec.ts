@@ -49,6 +49,10 @@ for (const { name, searchUrl, shortKind } of SITE_CASES) {
       expect((await loadItem()).markup).toContain("bread_daily");
     });
 
+    test("links from an item to the feed", async () => {
+      expect((await followLink(await loadItem(), "feed-link")).kind).toBe("feed");
+    });
+
     test("links from an item to an outside page", async () => {
       expect(await followLink(await loadItem(), "outside-link")).toMatchObject({
         kind: "outside",

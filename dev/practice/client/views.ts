@@ -22,7 +22,9 @@ function getLocationKey(): string {
 export async function fetchView(url: string): Promise<View | undefined> {
   const response = await fetch(url, { redirect: "manual" }).catch(() => undefined);
   if (!response || response.type === "opaqueredirect") return undefined;
-  const { title, body } = Document.parseHTMLUnsafe(policy.createHTML(await response.text()));
+  // The fetched stylesheet has another nonce, so parsing it would report a CSP violation.
+  const markup = (await response.text()).replace(/<style nonce=.*?<\/style>/s, "");
+  const { title, body } = Document.parseHTMLUnsafe(policy.createHTML(markup));
   return { title, nodes: [...body.childNodes], scrollY: 0 };
 }
 
