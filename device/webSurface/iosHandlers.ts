@@ -28,6 +28,8 @@ export function createIosHandlers(
   /** The URL passed to `loadUrl`, until the next main-frame request. */
   let reissuedUrl: string | null = null;
   let reissueCount = 0;
+  /** True from a commit until that document has finished loading. */
+  let isDocumentLoading = false;
 
   function reissueRequest(url: string): void {
     reissueCount += 1;
@@ -69,6 +71,7 @@ export function createIosHandlers(
 
     onLoadingCommit({ nativeEvent: { url, canGoBack } }) {
       reissueCount = 0;
+      isDocumentLoading = true;
       tracker.commitLoad(url, canGoBack);
     },
 
@@ -76,8 +79,11 @@ export function createIosHandlers(
     onLoad({ nativeEvent: { url, canGoBack, loading } }) {
       if (isBlankUrl(url)) return;
       if (tracker.uncommittedUrl === null) {
-        tracker.reportUrl(url, canGoBack);
-        if (!loading) tracker.endLoad();
+        tracker.reportUrlIfChanged(url, canGoBack);
+        if (isDocumentLoading && !loading) {
+          isDocumentLoading = false;
+          tracker.endLoad();
+        }
         return;
       }
       // During a provisional load, `url` is the requested URL and not the document's.
@@ -87,7 +93,7 @@ export function createIosHandlers(
         tracker.commitLoad(url, canGoBack);
         tracker.endLoad();
       } else {
-        tracker.reportUrl(url, canGoBack);
+        tracker.reportUrlIfChanged(url, canGoBack);
       }
     },
 

@@ -17,6 +17,7 @@ export class NavigationTracker {
   documentUrl: string | null = null;
   /** The URL of the last allowed request, until a document commits. */
   uncommittedUrl: string | null = null;
+  private canGoBack = false;
 
   constructor(private readonly channel: SurfaceChannel) {}
 
@@ -52,9 +53,15 @@ export class NavigationTracker {
     this.channel.queueEvent({ type: "failed", kind });
   }
 
-  reportUrl(url: string, canGoBack: boolean): void {
+  /** Skips repeats, because some sites call replaceState on every scroll. */
+  reportUrlIfChanged(url: string, canGoBack: boolean): void {
+    if (url !== this.documentUrl || canGoBack !== this.canGoBack) this.reportUrl(url, canGoBack);
+  }
+
+  private reportUrl(url: string, canGoBack: boolean): void {
     if (isBlankUrl(url)) return;
     this.documentUrl = url;
+    this.canGoBack = canGoBack;
     this.channel.queueEvent({ type: "url", url, canGoBack });
   }
 
