@@ -4,7 +4,7 @@ import { expect } from "@playwright/test";
 import { WebSocket } from "ws";
 
 import { startHost } from "../../dev/host";
-import { pollValue, test } from "./hostSupport/fixtures";
+import { pollValue, resetApp, test } from "./hostSupport/fixtures";
 
 const storageKey = "11111111-1111-4111-8111-111111111111";
 const otherStorageKey = "22222222-2222-4222-8222-222222222222";
@@ -23,6 +23,8 @@ async function readLogin(driver, key) {
     token: localStorage.getItem("token"),
   }));
 }
+
+test.beforeEach(resetApp);
 
 test("keeps a login for its storageKey only", async ({ driver }) => {
   await signIn(driver);

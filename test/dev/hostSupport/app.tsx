@@ -28,9 +28,13 @@ function updateProps(changedProps) {
   flushSync(() => root.render(<WebSurface key={key} {...surfaceProps} />));
 }
 
-function mountView(initialProps) {
+function clearLogs() {
   events.length = 0;
   checkedUrls.length = 0;
+}
+
+function mountView(initialProps) {
+  clearLogs();
   props = {
     key: crypto.randomUUID(),
     ref: surface,
@@ -50,6 +54,7 @@ window.app = {
   surface,
   siteData,
   wipeAllStores,
+  clearLogs,
   mountView,
   updateProps,
   unmountView: () => root.render(null),

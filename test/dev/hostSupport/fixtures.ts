@@ -24,6 +24,7 @@ function createAppDriver(page, appOrigin) {
     },
     getEvents: (type?) =>
       page.evaluate((type) => app.events.filter((event) => !type || event.type === type), type),
+    clearLogs: () => page.evaluate(() => app.clearLogs()),
     getCheckedUrls: () => page.evaluate(() => app.checkedUrls),
     waitForEvent: (expected) =>
       pollValue(() => driver.getEvents()).toContainEqual(expect.objectContaining(expected)),
@@ -39,7 +40,8 @@ function createAppDriver(page, appOrigin) {
     /** Clicks the screencast where it shows `locator`, an element of the inner page. */
     async tapElement(locator) {
       const { x, y } = await locator.boundingBox();
-      await page.getByTestId("web-surface").click({ position: { x: x + 20, y: y + 20 } });
+      const surface = await page.getByTestId("web-surface").boundingBox();
+      await page.mouse.click(surface.x + x + 20, surface.y + y + 20);
     },
     tapText: (text) => driver.tapElement(host.getPage().getByText(text, { exact: true })),
   };
@@ -78,11 +80,28 @@ export const test = baseTest.extend({
   ],
   // The app keeps no state across loads, so one page serves all tests of a worker.
   appPage: [async ({ browser }, provide) => provide(await browser.newPage()), { scope: "worker" }],
-  driver: async ({ appPage, host, hostOptions }, provide) => {
-    const driver = createAppDriver(appPage, hostOptions.appOrigin);
-    await driver.connectToHost(host);
-    await provide(driver);
-    await appPage.emulateMedia({ colorScheme: "light" });
-    await host.reset();
-  },
+  driver: [
+    ({ appPage, hostOptions }, provide) => provide(createAppDriver(appPage, hostOptions.appOrigin)),
+    { scope: "worker" },
+  ],
 });
+
+export async function resetApp({ driver, host }) {
+  await host.reset();
+  await driver.connectToHost(host);
+}
+
+/** Gives a group's tests one view, reloaded for each, since opening it is the slowest step. */
+export function setUpSharedView() {
+  test.describe.configure({ mode: "default" });
+  test.beforeAll(async ({ driver, host }) => {
+    await resetApp({ driver, host });
+    await driver.openView();
+  });
+  test.beforeEach(async ({ driver, host }) => {
+    await driver.clearLogs();
+    await host.getPage().goto(SITE);
+    await driver.waitForEvent({ type: "url", url: `${SITE}/` });
+    await driver.clearLogs();
+  });
+}

@@ -4,6 +4,7 @@ const PAGE_HTML = `<!doctype html>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <link rel="icon" href="data:,">
+  <script>history.scrollRestoration = "manual"</script>
   <style>
     body { margin: 0; height: 5000px; background: #00f }
     a, input, button { display: block; width: 200px; height: 44px }
