@@ -74,9 +74,9 @@ test.each([
   expect(resolveLink(platformId, url)).toMatchObject({ kind: "page", url });
 });
 
-test("a Korean name in a link is kept", () => {
-  expect(resolveLink("youtube", "youtube.com/@빵집").url).toBe(
-    `https://youtube.com/@${encodeURIComponent("빵집")}`,
+test.each(["빵집", "baking빵집"])("the name %s in a link is kept", (name) => {
+  expect(resolveLink("youtube", `youtube.com/@${name}`).url).toBe(
+    `https://youtube.com/@${encodeURIComponent(name)}`,
   );
 });
 

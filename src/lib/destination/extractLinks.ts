@@ -7,20 +7,23 @@ import { findPlatformByUrl } from "./platformHosts";
 // Quotes, general and CJK punctuation, symbols and emoji end a link even without a space.
 const LINK_DELIMITERS = /["<>`«»，！；（）\u2010-\u2bff\u3001-\u3004\u3008-\u301f\ud800-\udfff]/g;
 
-// CJK share text continues straight after a link's id. A CJK name follows "/", "=" or "@" instead.
-const ID_BEFORE_CJK_TEXT = /([a-z\d][\w-]{4}[a-z\d])(?=[\u3040-\u9fff\uac00-\ud7af])/gi;
+// CJK share text continues straight after a link's id. A name can also mix both scripts.
+const WORD_BEFORE_CJK_TEXT = /\b[\w-]+(?=[\u3040-\u9fff\uac00-\ud7af])/g;
 
 const SPACED_SCHEME = /(https?) ?: ?\/ ?\/ ?/gi;
 const SPACED_HOST = /:\/\/[\w-]+(?: ?\. ?[\w-]+)+(?= ?\/)/g;
 const SPACE_BEFORE_PATH = / (?=[/?][\w@])/g;
 const WORD_BEFORE_SCHEME = /([\w@:.-])(?=https?:\/\/)/gi;
-
-// Only a last word that looks like an id, with a digit and six or more characters, joins the path.
-const SPACE_BEFORE_ID = /(\w\/) (?=\S*\d)(?=[\w-]{6}\S*$)/;
+const LAST_WORD_AFTER_SLASH = /\b\/ ([\w-]+)(?=\S*$)/;
 
 // A candidate includes "@" and ":", so that "ann@x.com" and "site:x.com/ann" stay single words.
 const LINK_CANDIDATE = /https?:\/\/\S+|[\w@-][\w@:.-]*(?:[/?]\S*)?/gi;
 const APP_LINK = /^(?!https?:)[a-z][a-z\d+.-]*:\/\/\S*$/i;
+
+/** Generated ids are long and have digits or inner capitals; most words have neither. */
+function isLikelyId(word: string): boolean {
+  return word.length >= 6 && /\d|[a-z][A-Z]/.test(word);
+}
 
 function countOccurrences(text: string, character: string): number {
   return text.split(character).length - 1;
@@ -64,9 +67,11 @@ function separateLinks(text: string): string {
     .replace(SPACED_SCHEME, "$1://")
     .replace(SPACED_HOST, (host) => host.replace(/ /g, ""))
     .replace(SPACE_BEFORE_PATH, "")
-    .replace(SPACE_BEFORE_ID, "$1")
+    .replace(LAST_WORD_AFTER_SLASH, (match, word: string) =>
+      isLikelyId(word) ? `/${word}` : match,
+    )
     .replace(WORD_BEFORE_SCHEME, "$1 ")
-    .replace(ID_BEFORE_CJK_TEXT, "$1 ")
+    .replace(WORD_BEFORE_CJK_TEXT, (word) => (isLikelyId(word) ? `${word} ` : word))
     .trim();
 }
 

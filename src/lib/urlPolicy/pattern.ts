@@ -27,7 +27,8 @@ const MAX_CACHED_HOSTS = 32;
 
 const GLOB_TOKEN = /^\*\.|\/\*\*|:(?:id|url|locale)|[^\w/]/g;
 
-function translateGlob(glob: string, wildcard: string): string {
+/** Returns regular expression source. `wildcard` is the character class of `*` and `:id`. */
+function translateGlob(glob: string, wildcard = "[^/]"): string {
   const translations: Record<string, string> = {
     "*.": "(?:[\\w.-]+\\.)?",
     "/**": "(?:/.*)?",
@@ -43,7 +44,7 @@ function translateGlob(glob: string, wildcard: string): string {
 }
 
 /** The result matches a whole string against any of `globs`, ignoring case. */
-export function compileGlobs(globs: string[], wildcard = "[^/]"): RegExp {
+export function compileGlobs(globs: string[], wildcard?: string): RegExp {
   return new RegExp(`^(?:${globs.map((glob) => translateGlob(glob, wildcard)).join("|")})$`, "is");
 }
 
