@@ -59,6 +59,8 @@ export function forwardKeyboardInput(
   signal: AbortSignal,
 ) {
   function forwardKey(event: KeyboardEvent) {
+    // A disabled element keeps the focus, and receives keys, until the next frame.
+    if (textarea.disabled) return;
     const { key } = event;
     // An IME reports key code 229 for the key that starts a composition.
     const isImeKey = event.isComposing || event.keyCode === 229;

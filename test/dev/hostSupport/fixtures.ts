@@ -50,6 +50,7 @@ function createAppDriver(page, appOrigin) {
 
 export const test = baseTest.extend({
   hostOptions: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const { outputFiles } = await build({
         entryPoints: [join(__dirname, "app.tsx")],
