@@ -2,16 +2,35 @@
 import path from "node:path";
 
 import { buildSync } from "esbuild";
+import { minify } from "uglify-js";
+
+// Keys of GuardConfig, Verdict and the bundle's own objects. A name must not be listed if the
+// guard also uses it on a DOM object, in a message or in a command.
+const INTERNAL_KEYS = [
+  "\\w+(Patterns|Rewrites)|hosts|ignoredPathPrefix",
+  "urlRules|purpose|hideTargets|selector|paths|shadowHost|effect",
+  "kind|itemId|isSignIn|routeId|isOwnHost|path",
+  "slide|sibling|track|scroller|snapshot|elements|time",
+];
 
 export function generateModule(): string {
-  const { outputFiles } = buildSync({
+  const { outputFiles, mangleCache } = buildSync({
     entryPoints: [path.join(__dirname, "../../src/guard/index.ts")],
     bundle: true,
     minify: true,
+    mangleProps: new RegExp(`^(${INTERNAL_KEYS.join("|")})$`),
+    mangleCache: {},
     format: "iife",
     target: "es2020",
     write: false,
   });
-  const bundle = outputFiles.map((file) => file.text.trim()).join("");
-  return `export const GUARD_BUNDLE: string = ${JSON.stringify(bundle)};\n`;
+  // UglifyJS inlines single-use functions, which esbuild does not.
+  const { code, error } = minify(
+    outputFiles.map((file) => file.text),
+    { module: false, compress: { passes: 3 } },
+  );
+  if (error) throw error;
+  return `export const GUARD_BUNDLE: string = ${JSON.stringify(code)};
+export const MANGLED_KEYS: Record<string, string> = ${JSON.stringify(mangleCache)};
+`;
 }

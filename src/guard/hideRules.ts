@@ -24,13 +24,10 @@ const targets = hideTargets.map((entry) => {
 const hostNames = [...new Set(targets.map((target) => target.shadowHost))];
 let activeTargets: ScopedHideTarget[] = [];
 
-function getHost(root: Node) {
-  return (root as Partial<ShadowRoot>).host;
-}
+const getHost = (root: Node) => (root as Partial<ShadowRoot>).host;
 
-function getActiveTargets(hostName: string | undefined) {
-  return activeTargets.filter((target) => target.shadowHost === hostName);
-}
+const getActiveTargets = (hostName: string | undefined) =>
+  activeTargets.filter((target) => target.shadowHost === hostName);
 
 const sheetUpdaters = hostNames.map((hostName) => {
   const setRules = createSheet((root) => getHost(root)?.localName === hostName);
@@ -42,35 +39,33 @@ const sheetUpdaters = hostNames.map((hostName) => {
     );
 });
 
-export function applyHideRules(url: string, isSignIn: boolean) {
+export const applyHideRules = (url: string, isSignIn: boolean) => {
   activeTargets = isSignIn ? [] : targets.filter((target) => target.matches(url));
   for (const updateSheet of sheetUpdaters) updateSheet();
-}
+};
 
-function isScrollUnlock(target: ScopedHideTarget) {
-  return target.effect === "unlock-scroll";
-}
+const isScrollUnlock = (target: ScopedHideTarget) => target.effect === "unlock-scroll";
 
-export function isInHiddenBlock(element: Element): boolean {
+export const isInHiddenBlock = (element: Element): boolean => {
   const host = getHost(element.getRootNode());
   const isHiddenInRoot = getActiveTargets(host?.localName).some(
     (target) => !isScrollUnlock(target) && tryCall(() => element.closest(target.selector)),
   );
   return isHiddenInRoot || (!!host && isInHiddenBlock(host));
-}
+};
 
 /** A hidden dialog can leave a listener that cancels scrolling. A visible dialog keeps its own. */
-function keepScrollEnabled(event: Event) {
+const keepScrollEnabled = (event: Event) => {
   const isUnlocked = activeTargets.some(
     (target) => isScrollUnlock(target) && tryCall(() => findInPath(event, target.selector)),
   );
   if (!isUnlocked || findInPath(event, DIALOG_SELECTOR)) return;
   // The event still propagates, because carousels and seek bars need it.
   if (!queryAll(DIALOG_SELECTOR).some(isRendered)) event.preventDefault = () => {};
-}
+};
 
-export function installHideRules() {
+export const installHideRules = () => {
   const hostSelector = hostNames.filter(Boolean).join();
   if (hostSelector) observeShadowHosts(hostSelector);
   addListeners(["touchmove", "wheel"], keepScrollEnabled);
-}
+};

@@ -15,12 +15,12 @@ const RESUME_MESSAGE = "errand:resume";
  * Keeps each media element and child frame paused while `isBlocked` holds for it. Call
  * `visitAllRoots` after a change that affects `isBlocked`.
  */
-export function installMediaControl(isBlocked: (element: Element) => boolean) {
+export const installMediaControl = (isBlocked: (element: Element) => boolean) => {
   // No query finds a detached element, such as `new Audio()`.
   const startedMedia = new Set<HTMLMediaElement>();
   const pausedFrames = new WeakSet<Element>();
 
-  function enforceBlock(target: EventTarget | null) {
+  const enforceBlock = (target: EventTarget | null) => {
     if (target instanceof HTMLMediaElement && isBlocked(target)) {
       target.pause();
       target.webkitExitFullscreen?.();
@@ -32,7 +32,7 @@ export function installMediaControl(isBlocked: (element: Element) => boolean) {
         target.contentWindow?.postMessage(RESUME_MESSAGE, "*");
       }
     }
-  }
+  };
 
   const { play } = HTMLMediaElement.prototype;
   HTMLMediaElement.prototype.play = function () {
@@ -48,10 +48,10 @@ export function installMediaControl(isBlocked: (element: Element) => boolean) {
     for (const media of startedMedia) if (media.paused) startedMedia.delete(media);
     [...startedMedia, ...queryAll("video,audio,iframe", root)].forEach(enforceBlock);
   });
-}
+};
 
 /** All that the guard does in a child frame. Each frame relays the order to its own children. */
-export function installFrameMediaControl() {
+export const installFrameMediaControl = () => {
   let isPaused = false;
   installMediaControl(() => isPaused);
   addListeners(["message"], (event: MessageEvent) => {
@@ -60,4 +60,4 @@ export function installFrameMediaControl() {
     isPaused = event.data === PAUSE_MESSAGE;
     visitAllRoots();
   });
-}
+};

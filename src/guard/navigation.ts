@@ -6,6 +6,7 @@ import { reportBlocked } from "./bridge";
 import {
   addListeners,
   findInPath,
+  getPageUrl,
   isCurrentPage,
   navigationApi,
   resolveUrl,
@@ -27,42 +28,42 @@ import { veil } from "./veil";
 const LOCAL_SCHEME_PATTERN = /^(javascript|blob|data|about):/;
 
 /** Returns whether the caller must cancel the navigation to `url`, and if so tells the app. */
-function refuseNavigation(url: string | undefined) {
+const refuseNavigation = (url: string | undefined) => {
   if (!url || LOCAL_SCHEME_PATTERN.test(url) || isCurrentPage(url)) return false;
   const verdict = judgeDestination(url);
   if (isAllowedVerdict(verdict)) return false;
   if (!veil && verdict.kind !== "app" && !followRewrite(url, verdict)) reportBlocked(url, false);
   return true;
-}
+};
 
-function cancelEvent(event: Event) {
+const cancelEvent = (event: Event) => {
   event.preventDefault();
   stopEvent(event);
-}
+};
 
-function handleClick(event: Event) {
+const handleClick = (event: Event) => {
   const href = findInPath(event, ":any-link")?.getAttribute("href");
   // A fragment link is a button, even where a <base> element resolves it to the home page.
   if (!href || href.startsWith("#")) return;
   const url = resolveUrl(href);
   if (refuseNavigation(url)) cancelEvent(event);
   else if (event.isTrusted) resetAutoplay(url);
-}
+};
 
-function handleNavigate(event: NavigateEvent) {
+const handleNavigate = (event: NavigateEvent) => {
   const { url, sameDocument } = event.destination;
   // A sign-in form can post to a blocked URL. The start check judges the response.
   if (isOwnNavigation || sameDocument || !event.cancelable || event.formData) return;
-  if (isAutoAdvance(location.href, url) || refuseNavigation(url)) cancelEvent(event);
-}
+  if (isAutoAdvance(getPageUrl(), url) || refuseNavigation(url)) cancelEvent(event);
+};
 
-function handleTraversal() {
+const handleTraversal = () => {
   resetAutoplay();
   // A browser's own Back button sends no "restore" command.
-  if (veil && location.href === allowedEntry?.url) restorePage(location.href);
-}
+  if (veil && getPageUrl() === allowedEntry?.url) restorePage(getPageUrl());
+};
 
-export function installNavigationGuard() {
+export const installNavigationGuard = () => {
   addListeners(["click"], handleClick);
   if (navigationApi) addListeners(["navigate"], handleNavigate, navigationApi);
 
@@ -77,4 +78,4 @@ export function installNavigationGuard() {
     handleTraversal();
     refreshPage();
   });
-}
+};

@@ -15,48 +15,39 @@ export interface Pager {
 const MIN_SLIDE_HEIGHT_RATIO = 0.6;
 const TOLERANCE_PX = 2;
 
-export function getRect(element: Element) {
-  return element.getBoundingClientRect();
-}
+export const getRect = (element: Element) => element.getBoundingClientRect();
 
-export function isTall(element: Element) {
-  return getRect(element).height > innerHeight * MIN_SLIDE_HEIGHT_RATIO;
-}
+export const isTall = (element: Element) =>
+  getRect(element).height > innerHeight * MIN_SLIDE_HEIGHT_RATIO;
 
-function hasSameHeight(first: Element, second: Element) {
-  return Math.abs(first.clientHeight - second.clientHeight) <= TOLERANCE_PX;
-}
+const hasSameHeight = (first: Element, second: Element) =>
+  Math.abs(first.clientHeight - second.clientHeight) <= TOLERANCE_PX;
 
-export function findCenteredVideo() {
-  return queryAll("video").find((video) => {
+export const findCenteredVideo = () =>
+  queryAll("video").find((video) => {
     const { top, bottom } = getRect(video);
     return top < innerHeight / 2 && bottom > innerHeight / 2;
   });
-}
 
 /** The tag name and first class, which the slides of one pager share. */
-export function getKindSelector({ localName, classList: [className] }: Element) {
-  return className ? `${localName}.${CSS.escape(className)}` : localName;
-}
+export const getKindSelector = ({ localName, classList: [className] }: Element) =>
+  className ? `${localName}.${CSS.escape(className)}` : localName;
 
-function findScroller(element: Element): Element {
+const findScroller = (element: Element): Element => {
   const parent = element.parentElement;
   const isClipping =
     getComputedStyle(element).overflowY !== "visible" && element.clientHeight <= innerHeight;
   return isClipping || !parent ? element : findScroller(parent);
-}
+};
 
-function isSiblingSlide(slide: Element, candidate: Element) {
-  return (
-    hasSameHeight(slide, candidate) &&
-    // The slides of a photo carousel, and the layers over a video, have the same top.
-    Math.abs(getRect(slide).top - getRect(candidate).top) > slide.clientHeight / 2 &&
-    (getKindSelector(slide) === getKindSelector(candidate) || candidate.querySelector("video"))
-  );
-}
+const isSiblingSlide = (slide: Element, candidate: Element) =>
+  hasSameHeight(slide, candidate) &&
+  // The slides of a photo carousel, and the layers over a video, have the same top.
+  Math.abs(getRect(slide).top - getRect(candidate).top) > slide.clientHeight / 2 &&
+  (getKindSelector(slide) === getKindSelector(candidate) || candidate.querySelector("video"));
 
 /** Tests `slide` and then each of its ancestors. `isSingle` means that the URL implies a pager. */
-export function findPager(slide: Element, isSingle: boolean): Pager | undefined {
+export const findPager = (slide: Element, isSingle: boolean): Pager | undefined => {
   const track = slide.parentElement;
   if (!track) return undefined;
   const sibling =
@@ -71,4 +62,4 @@ export function findPager(slide: Element, isSingle: boolean): Pager | undefined 
     if (isPaged) return { slide, sibling, track, scroller };
   }
   return findPager(track, isSingle);
-}
+};

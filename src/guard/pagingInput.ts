@@ -6,32 +6,29 @@ const TAP_SLOP_PX = 10;
 
 type DragInputEvent = MouseEvent | TouchEvent;
 
-function getPoint(event: DragInputEvent) {
-  return "changedTouches" in event ? event.changedTouches[0] : event;
-}
+const getPoint = (event: DragInputEvent) =>
+  "changedTouches" in event ? event.changedTouches[0] : event;
 
 /**
  * Keeps vertical drags, wheel turns and paging keys from the page's scripts while `isLocked`.
  * No default action is cancelled, so chats and comments still scroll natively.
  */
-export function interceptPagingInput(isLocked: () => boolean) {
+export const interceptPagingInput = (isLocked: () => boolean) => {
   let startPoint: ReturnType<typeof getPoint>;
 
-  function interceptEvent(event: Event) {
+  const interceptEvent = (event: Event) => {
     if (isLocked() && !findInPath(event, CONTROL_SELECTOR)) stopEvent(event);
-  }
+  };
 
-  function createDragListener(minDistance: number) {
-    return (event: DragInputEvent) => {
-      const point = getPoint(event);
-      if (!point || !startPoint) return;
-      const distanceX = Math.abs(point.clientX - startPoint.clientX);
-      const distanceY = Math.abs(point.clientY - startPoint.clientY);
-      if (distanceY > distanceX && distanceY > minDistance) interceptEvent(event);
-      // Later mouse moves are hovering.
-      if (event.type === "mouseup") startPoint = undefined;
-    };
-  }
+  const createDragListener = (minDistance: number) => (event: DragInputEvent) => {
+    const point = getPoint(event);
+    if (!point || !startPoint) return;
+    const distanceX = Math.abs(point.clientX - startPoint.clientX);
+    const distanceY = Math.abs(point.clientY - startPoint.clientY);
+    if (distanceY > distanceX && distanceY > minDistance) interceptEvent(event);
+    // Later mouse moves are hovering.
+    if (event.type === "mouseup") startPoint = undefined;
+  };
 
   addListeners(["pointerdown", "touchstart"], (event: DragInputEvent) => {
     startPoint = getPoint(event);
@@ -44,4 +41,4 @@ export function interceptPagingInput(isLocked: () => boolean) {
   addListeners(["keydown", "keyup"], (event: KeyboardEvent) => {
     if (/^(Arrow|Page)(Up|Down)$/.test(event.key)) interceptEvent(event);
   });
-}
+};

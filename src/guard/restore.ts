@@ -1,4 +1,4 @@
-import { navigationApi } from "./dom";
+import { getPageUrl, getTime, navigationApi } from "./dom";
 import { allowedEntry, refreshPage } from "./pageState";
 import { getEntryIndex, loadDocument, replaceEntry } from "./sessionHistory";
 import { isRedrawn, takeAlignedSnapshot } from "./snapshot";
@@ -8,11 +8,11 @@ const POLL_INTERVAL_MS = 50;
 const REDRAW_TIMEOUT_MS = 1000;
 
 /** Starts a return to `url` through history. Returns false if no known entry has that URL. */
-function traverseTo(url: string) {
+const traverseTo = (url: string) => {
   // A document that started on a blocked URL has no allowed entry of its own.
   const entry = allowedEntry ?? navigationApi?.activation?.from;
   if (entry?.url !== url || (!allowedEntry && entry.index < 0)) return false;
-  if (location.href === url) return true;
+  if (getPageUrl() === url) return true;
   const delta = entry.index - getEntryIndex();
   if (delta) {
     history.go(delta);
@@ -23,10 +23,10 @@ function traverseTo(url: string) {
     dispatchEvent(new PopStateEvent("popstate", { state }));
   }
   return true;
-}
+};
 
 /** Lifts the veil once the router has redrawn the page at `url`, or else loads `url` again. */
-export function restorePage(url: string) {
+export const restorePage = (url: string) => {
   if (!veil) return refreshPage();
   if (isRecovering()) return;
   markRecovery();
@@ -35,13 +35,13 @@ export function restorePage(url: string) {
   if (!traverseTo(url)) return loadDocument(url, true);
 
   const timer = setInterval(() => {
-    if (location.href === url && isRedrawn(allowedSnapshot, blockedSnapshot)) {
+    if (getPageUrl() === url && isRedrawn(allowedSnapshot, blockedSnapshot)) {
       clearInterval(timer);
       removeVeil();
       refreshPage();
-    } else if (performance.now() - blockedSnapshot.time > REDRAW_TIMEOUT_MS) {
+    } else if (getTime() - blockedSnapshot.time > REDRAW_TIMEOUT_MS) {
       clearInterval(timer);
       loadDocument(url, true);
     }
   }, POLL_INTERVAL_MS);
-}
+};

@@ -4,31 +4,29 @@ import { queryAll, type StyleRoot } from "./dom";
 const rootVisitors: ((root: StyleRoot) => void)[] = [];
 
 /** `visitor` must be idempotent: it runs for each new shadow root and on every `visitAllRoots`. */
-export function addRootVisitor(visitor: (root: StyleRoot) => void) {
-  rootVisitors.push(visitor);
-}
+export const addRootVisitor = (visitor: (root: StyleRoot) => void) => rootVisitors.push(visitor);
 
 /** Visits `root` and every open shadow root below it. */
-export function visitAllRoots(root: StyleRoot = document) {
+export const visitAllRoots = (root: StyleRoot = document) => {
   for (const visitor of rootVisitors) visitor(root);
   queryAll("*", root).forEach(visitHost);
-}
+};
 
-function visitHost({ shadowRoot }: Element) {
+const visitHost = ({ shadowRoot }: Element) => {
   if (shadowRoot) visitAllRoots(shadowRoot);
-}
+};
 
-export function wrapAttachShadow() {
+export const wrapAttachShadow = () => {
   const { attachShadow } = Element.prototype;
   Element.prototype.attachShadow = function (options) {
     const root = attachShadow.call(this, options);
     visitAllRoots(root);
     return root;
   };
-}
+};
 
 /** The parser creates declarative shadow roots without a call to `attachShadow`. */
-export function observeShadowHosts(hostSelector: string) {
+export const observeShadowHosts = (hostSelector: string) =>
   new MutationObserver((records) => {
     // The parser can yield between a host and its template, so rescan until it has finished.
     if (document.readyState !== "complete") return queryAll(hostSelector).forEach(visitHost);
@@ -38,4 +36,3 @@ export function observeShadowHosts(hostSelector: string) {
       }
     }
   }).observe(document, { childList: true, subtree: true });
-}

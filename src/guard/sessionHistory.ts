@@ -8,16 +8,13 @@ let knownLength = history.length;
 export let isOwnNavigation = false;
 
 /** Only the difference between two results is meaningful. Estimated without the Navigation API. */
-export function getEntryIndex() {
-  return navigationApi?.currentEntry?.index ?? estimatedIndex;
-}
+export const getEntryIndex = () => navigationApi?.currentEntry?.index ?? estimatedIndex;
 
 /** Bypasses the guard's own wrapper. */
-export function replaceEntry(state: unknown, url: string) {
+export const replaceEntry = (state: unknown, url: string) =>
   replaceState.call(history, state, "", url);
-}
 
-export function loadDocument(url: string, shouldReplace: boolean) {
+export const loadDocument = (url: string, shouldReplace: boolean) => {
   // A router on the Navigation API would turn the load into an in-page navigation.
   const eventPrototype: Partial<NavigateEvent> = window.NavigateEvent?.prototype ?? {};
   const { intercept } = eventPrototype;
@@ -37,22 +34,22 @@ export function loadDocument(url: string, shouldReplace: boolean) {
     eventPrototype.intercept = intercept;
     isOwnNavigation = false;
   }
-}
+};
 
 /**
  * Calls `onChange` before the first paint after any in-page URL change, and possibly without one.
  * `shouldProceed` precedes each wrapped history call. `onTraversal` precedes `onChange`.
  */
-export function observeHistory(
+export const observeHistory = (
   shouldProceed: (url: string) => boolean,
   onTraversal: () => void,
   onChange: () => void,
-) {
-  function handleChange(entryIndex: number) {
+) => {
+  const handleChange = (entryIndex: number) => {
     estimatedIndex = entryIndex;
     knownLength = history.length;
     onChange();
-  }
+  };
 
   for (const method of ["pushState", "replaceState"] as const) {
     // The iOS web view, like some routers, shadows the prototype's method on the instance.
@@ -93,4 +90,4 @@ export function observeHistory(
       handleChange(estimatedIndex + (history.length === knownLength ? 0 : 1)),
     ).observe(document, { childList: true, attributes: true, subtree: true });
   }
-}
+};

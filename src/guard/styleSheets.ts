@@ -6,21 +6,20 @@ type RootFilter = (root: StyleRoot) => boolean;
 
 const rootFilters = new Map<CSSStyleSheet, RootFilter>();
 
-function getSheets(root: StyleRoot) {
-  return [...rootFilters].flatMap(([sheet, appliesTo]) =>
+const getSheets = (root: StyleRoot) =>
+  [...rootFilters].flatMap(([sheet, appliesTo]) =>
     sheet.cssRules.length && appliesTo(root) ? sheet : [],
   );
-}
 
 /** `declarations` are separated by semicolons, and each becomes important. */
-export function buildRule(selector: string, declarations: string) {
+export const buildRule = (selector: string, declarations: string) => {
   const rule = `${selector}{${declarations.replace(/;|$/g, "!important;")}}`;
   // An important declaration in a layer outranks the page's unlayered ones at any specificity.
   return "CSSLayerBlockRule" in window ? `@layer errand{${rule}}` : rule;
-}
+};
 
 /** Returns the function that replaces the sheet's rules. `visitAllRoots` adopts a non-empty sheet. */
-export function createSheet(appliesTo: RootFilter) {
+export const createSheet = (appliesTo: RootFilter) => {
   const sheet = new CSSStyleSheet();
   let currentText = "";
   rootFilters.set(sheet, appliesTo);
@@ -32,9 +31,9 @@ export function createSheet(appliesTo: RootFilter) {
     // A selector that the engine rejects loses only its own rule.
     for (const rule of rules) tryCall(() => sheet.insertRule(rule));
   };
-}
+};
 
-export function installStyleSheets() {
+export const installStyleSheets = () => {
   const property = "adoptedStyleSheets";
   // Every assignment, the page's included, keeps the guard's sheets at the end of the list.
   for (const { prototype } of [Document, ShadowRoot]) {
@@ -52,4 +51,4 @@ export function installStyleSheets() {
       root[property] = adoptedSheets;
     }
   });
-}
+};

@@ -21,23 +21,25 @@ import { installClickSnapshots, veil } from "./veil";
 
 let isSuspended = false;
 
-function reportFirstInteraction() {
+const reportFirstInteraction = () => {
   let isReported = false;
   addListeners(["pointerdown", "click", "keydown"], (event) => {
     if (isReported || !event.isTrusted) return;
     isReported = true;
     sendMessage({ type: "interaction" });
   });
-}
+};
 
-function isMediaBlocked(element: Element) {
-  return (
-    isSuspended || !!veil || isPlaybackHeld || isInOtherSlide(element) || isInHiddenBlock(element)
-  );
-}
+const isMediaBlocked = (element: Element) =>
+  isSuspended ||
+  !!veil ||
+  // A tap inside a frame could not release the hold.
+  (isPlaybackHeld && element.matches("video")) ||
+  isInOtherSlide(element) ||
+  isInHiddenBlock(element);
 
 /** A repeated injection calls this with no `command`. */
-export function handleCommand(command?: GuardCommand) {
+export const handleCommand = (command?: GuardCommand) => {
   if (!command) return refreshPage();
   checkLocation();
   switch (command.type) {
@@ -55,10 +57,10 @@ export function handleCommand(command?: GuardCommand) {
       resetAutoplay(command.url);
       return loadDocument(command.url, !!veil);
   }
-}
+};
 
 /** Throws before any "ready" message if a layer cannot be installed, so the app keeps its cover. */
-export function startTopFrameGuard() {
+export const startTopFrameGuard = () => {
   installStyleSheets();
   reportFirstInteraction();
   installClickSnapshots();
@@ -71,4 +73,4 @@ export function startTopFrameGuard() {
   const endedUrl = takeAutoAdvanceSource();
   if (endedUrl) undoAutoAdvance(endedUrl);
   else checkLocation();
-}
+};

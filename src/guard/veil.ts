@@ -1,4 +1,4 @@
-import { addListeners } from "./dom";
+import { addListeners, getPageUrl, getTime } from "./dom";
 import { visitAllRoots } from "./roots";
 import { takeSnapshot, type Snapshot } from "./snapshot";
 import { buildRule, createSheet } from "./styleSheets";
@@ -19,34 +19,31 @@ let recoveryDeadline = 0;
 /** Set while the document is veiled: the blocked URL, and the page as it was before. */
 export let veil: { url: string; snapshot: Snapshot } | undefined;
 
-export function applyVeil() {
+export const applyVeil = () => {
   const snapshot = takeSnapshot();
-  veil = { url: location.href, snapshot };
+  veil = { url: getPageUrl(), snapshot };
   // Some routers draw before they change the URL, so the page as last clicked is more reliable.
   if (clickSnapshot && snapshot.time - clickSnapshot.time < CLICK_SNAPSHOT_TTL_MS) {
     veil.snapshot = clickSnapshot;
   }
   setVeilRules(VEIL_RULES);
   visitAllRoots();
-}
+};
 
-export function removeVeil() {
+export const removeVeil = () => {
   veil = undefined;
   recoveryDeadline = 0;
   setVeilRules([]);
-}
+};
 
 /** Records that the guard is returning from the veiled page to an allowed one. */
-export function markRecovery() {
-  recoveryDeadline = performance.now() + RECOVERY_TIMEOUT_MS;
-}
+export const markRecovery = () => {
+  recoveryDeadline = getTime() + RECOVERY_TIMEOUT_MS;
+};
 
-export function isRecovering() {
-  return performance.now() < recoveryDeadline;
-}
+export const isRecovering = () => getTime() < recoveryDeadline;
 
-export function installClickSnapshots() {
+export const installClickSnapshots = () =>
   addListeners(["click"], () => {
     clickSnapshot = takeSnapshot();
   });
-}

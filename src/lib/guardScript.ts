@@ -1,4 +1,4 @@
-import { GUARD_BUNDLE } from "@/generated/guardBundle";
+import { GUARD_BUNDLE, MANGLED_KEYS } from "@/generated/guardBundle";
 import type { GuardCommand, GuardConfig } from "@/types/guard";
 import type { HideRule } from "@/types/hideRule";
 import type { Platform, RouteId } from "@/types/platform";
@@ -15,6 +15,16 @@ interface GuardScriptOptions {
   hideRules: HideRule[];
 }
 
+/** Serializes `config` with the property names that the minified bundle reads. */
+function serializeConfig(config: GuardConfig): string {
+  return JSON.stringify(config, (_, value: unknown) => {
+    if (typeof value !== "object" || value === null || Array.isArray(value)) return value;
+    return Object.fromEntries(
+      Object.entries(value).map(([key, item]) => [MANGLED_KEYS[key] ?? key, item]),
+    );
+  });
+}
+
 /**
  * Builds the script that starts the guard, or makes a running one check and report again.
  * Injected scripts end in `true`, because iOS rejects a result that it cannot serialize.
@@ -25,7 +35,7 @@ export function buildGuardScript({ platform, purpose, hideRules }: GuardScriptOp
     purpose,
     hideTargets: [...platform.feedContainers, ...hideRules.flatMap((rule) => rule.targets)],
   };
-  const startExpression = `(GUARD_CONFIG=>{${GUARD_BUNDLE}})(${JSON.stringify(config)})`;
+  const startExpression = `(GUARD_CONFIG=>{${GUARD_BUNDLE}})(${serializeConfig(config)})`;
   return `${GUARD_HANDLE}?${GUARD_HANDLE}():${startExpression};true;`;
 }
 
