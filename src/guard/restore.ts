@@ -1,11 +1,11 @@
-import { getPageUrl, getTime, navigationApi } from "./dom";
+import { getPageUrl, navigationApi } from "./dom";
 import { allowedEntry, refreshPage } from "./pageState";
 import { getEntryIndex, loadDocument, replaceEntry } from "./sessionHistory";
 import { isRedrawn, takeAlignedSnapshot } from "./snapshot";
 import { isRecovering, markRecovery, removeVeil, veil } from "./veil";
 
 const POLL_INTERVAL_MS = 50;
-const REDRAW_TIMEOUT_MS = 1000;
+const MAX_POLL_COUNT = 20;
 
 /** Starts a return to `url` through history. Returns false if no known entry has that URL. */
 const traverseTo = (url: string) => {
@@ -34,12 +34,13 @@ export const restorePage = (url: string) => {
   const blockedSnapshot = takeAlignedSnapshot(allowedSnapshot);
   if (!traverseTo(url)) return loadDocument(url, true);
 
+  let pollCount = 0;
   const timer = setInterval(() => {
     if (getPageUrl() === url && isRedrawn(allowedSnapshot, blockedSnapshot)) {
       clearInterval(timer);
       removeVeil();
       refreshPage();
-    } else if (getTime() - blockedSnapshot.time > REDRAW_TIMEOUT_MS) {
+    } else if (++pollCount > MAX_POLL_COUNT) {
       clearInterval(timer);
       loadDocument(url, true);
     }

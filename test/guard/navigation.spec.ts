@@ -44,9 +44,11 @@ test("cancels an app link with no report", async ({ guard }) => {
 
 test("lets window.open open an allowed URL", async ({ guard, page }) => {
   await guard.open("/results");
-  const popup = page.waitForEvent("popup");
+  const popupPromise = page.waitForEvent("popup");
   await page.evaluate(`void window.open("/post/1")`);
-  await expect(await popup).toHaveURL(guard.getUrl("/post/1"));
+  const popup = await popupPromise;
+  await expect(popup).toHaveURL(guard.getUrl("/post/1"));
+  await popup.close();
 });
 
 test("lets a form post to a feed URL, and veils the response", async ({ guard, page }) => {

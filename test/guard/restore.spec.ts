@@ -36,7 +36,7 @@ for (const { expectedDocumentCount, ...options } of ROUTERS) {
     }
 
     test("restores the page after going back into a feed", async ({ guard, page }) => {
-      await page.addInitScript(() => {
+      await guard.addInitScript(() => {
         if (history.state) return;
         history.replaceState(null, "", "/feed");
         history.pushState({}, "", "/results");

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { test as baseTest, expect } from "@playwright/test";
 
 import { buildGuardCommand } from "@/lib/guardScript";
@@ -17,6 +19,16 @@ export function waitUntil(assertion) {
 class GuardedPage {
   constructor(page) {
     this.page = page;
+    this.initScripts = [];
+  }
+
+  async addInitScript(script, argument) {
+    this.initScripts.push(await this.page.addInitScript(script, argument));
+  }
+
+  async dispose() {
+    for (const initScript of this.initScripts) await initScript.dispose();
+    this.site?.close();
   }
 
   /** With `isGuarded` false, the guard starts only on a call to `inject`. */
@@ -24,8 +36,8 @@ class GuardedPage {
     const { isGuarded = true, hasNavigationApi = true, hasBridge = true } = options;
     this.site = await startMockSite(options);
     this.script = buildMockScript({ ...options, origin: this.site.origin });
-    await this.page.addInitScript(installProbe, { hasNavigationApi, hasBridge });
-    if (isGuarded) await this.page.addInitScript(this.script);
+    await this.addInitScript(installProbe, { runId: randomUUID(), hasNavigationApi, hasBridge });
+    if (isGuarded) await this.addInitScript(this.script);
     await this.page.goto(this.getUrl(path));
   }
 
@@ -88,6 +100,7 @@ class GuardedPage {
     }
     await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
     await this.page.evaluate("waitForFrames()");
+    await session.detach();
   }
 
   swipeUp() {
@@ -96,10 +109,19 @@ class GuardedPage {
 }
 
 export const test = baseTest.extend({
-  hasTouch: true,
+  // Each test has its own origin, so one page, and one renderer process, serves a whole worker.
+  workerPage: [
+    async ({ browser }, provide, { project }) => {
+      const page = await browser.newPage({ viewport: project.use.viewport, hasTouch: true });
+      await provide(page);
+      await page.close();
+    },
+    { scope: "worker" },
+  ],
+  page: ({ workerPage }, provide) => provide(workerPage),
   guard: async ({ page }, provide) => {
     const guard = new GuardedPage(page);
     await provide(guard);
-    guard.site?.close();
+    await guard.dispose();
   },
 });

@@ -2,10 +2,15 @@
  * Runs in the page before any other script. It stands in for the bridge and counts the frames that
  * show a `[data-watched]` element. The log is in sessionStorage, so it outlives a document.
  */
-export function installProbe({ hasNavigationApi, hasBridge, hasCover }) {
+export function installProbe({ runId, hasNavigationApi, hasBridge, hasCover }) {
   if (!hasNavigationApi) {
     delete window.navigation;
     delete window.NavigateEvent;
+  }
+  // The OS can give a later run the same port, and with it the same storage.
+  if (window === top && sessionStorage.runId !== runId) {
+    sessionStorage.clear();
+    sessionStorage.runId = runId;
   }
   // Saved, so that a test which counts frame callbacks does not count those of the probe.
   const { requestAnimationFrame } = window;

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { expect } from "@playwright/test";
 
 import { buildMockScript } from "./mockPlatform";
@@ -75,7 +77,12 @@ function getInjectedSource(timing) {
 }
 
 async function runWay(driver, way, timing, hasNavigationApi) {
-  const probeOptions = { hasNavigationApi, hasBridge: true, hasCover: timing === "late" };
+  const probeOptions = {
+    runId: randomUUID(),
+    hasNavigationApi,
+    hasBridge: true,
+    hasCover: timing === "late",
+  };
   const probe = `(${installProbe})(${JSON.stringify(probeOptions)})`;
   const head = [probe, way.setup ?? "", getInjectedSource(timing)].map(renderScript).join("");
   const site = await startMockSite({ head, router: way.router });
