@@ -10,10 +10,14 @@ export default defineConfig({
   timeout: 60_000,
   expect: { timeout: 15_000 },
   use: {
+    locale: "en-US",
+    timezoneId: "UTC",
     viewport: { width: 390, height: 844 },
     launchOptions: { executablePath: findChromium(), args: LOOPBACK_ONLY_ARGS },
   },
   projects: [
+    { name: "build", testDir: "test/browser", testMatch: "build.setup.ts" },
+    { name: "app", testDir: "test/browser", dependencies: ["build"] },
     { name: "guard", testDir: "test/guard" },
     { name: "hide-rules", testDir: "test/hideRules" },
     { name: "dev", testDir: "test/dev" },

@@ -7,12 +7,12 @@ import {
 import { getNetworkStateAsync } from "expo-network";
 
 import type { Billing } from "@/services/billing";
+import { withTimeout } from "@/services/withTimeout";
 
 import { fetchEntitlement } from "./entitlement";
 import { fetchPlans, fetchPurchaseRequest } from "./products";
 import { runPurchaseFlow } from "./purchaseFlow";
 import { finishOutstandingPurchases, finishPurchase } from "./transactions";
-import { withTimeout } from "./withTimeout";
 
 /** Bounds the steps before a store sheet, since the caller cannot time out `buy` or `restore`. */
 const PREPARATION_TIMEOUT_MS = 20_000;

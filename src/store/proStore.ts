@@ -1,5 +1,6 @@
 import { SECOND_MS } from "@/constants/time";
 import type { PurchaseOutcome } from "@/services/billing";
+import { withTimeout } from "@/services/withTimeout";
 
 import type { StoreContext } from "./storeContext";
 
@@ -9,14 +10,6 @@ export const STORE_TIMEOUT_MS = 8 * SECOND_MS;
 export type BillingResult =
   PurchaseOutcome | "unconfirmed" | "restored" | "no-purchase" | "unavailable";
 
-function applyTimeout<Value>(promise: Promise<Value>): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const error = new Error(`The store did not answer within ${STORE_TIMEOUT_MS} ms.`);
-    const timer = setTimeout(() => reject(error), STORE_TIMEOUT_MS);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
-
 export function createProStore({ billing, clock, records, time }: StoreContext) {
   let startedCheckCount = 0;
   let appliedCheckIndex = 0;
@@ -24,7 +17,9 @@ export function createProStore({ billing, clock, records, time }: StoreContext) 
   /** Resolves to `isPro`, or to undefined after a failed check, which changes nothing. */
   async function refreshEntitlement(): Promise<boolean | undefined> {
     const checkIndex = ++startedCheckCount;
-    const entitlement = await applyTimeout(billing.getEntitlement()).catch(() => undefined);
+    const entitlement = await withTimeout(billing.getEntitlement(), STORE_TIMEOUT_MS).catch(
+      () => undefined,
+    );
     // A slow check from before a purchase must not overwrite the one made after it.
     if (entitlement && checkIndex > appliedCheckIndex) {
       appliedCheckIndex = checkIndex;
@@ -63,7 +58,7 @@ export function createProStore({ billing, clock, records, time }: StoreContext) 
   return {
     buyPlan,
     restorePurchases,
-    loadPlans: () => applyTimeout(billing.getPlans()),
+    loadPlans: () => withTimeout(billing.getPlans(), STORE_TIMEOUT_MS),
     manageSubscription,
   };
 }

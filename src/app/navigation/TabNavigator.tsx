@@ -14,6 +14,7 @@ import {
   SettingsIcon,
   type LucideIcon,
 } from "@/components/ui/icons";
+import { useTimeZoneSync } from "@/hooks/useTimeZoneSync";
 import type { TabParams } from "@/types/navigation";
 
 import { DraftsScreen } from "../tabs/DraftsScreen";
@@ -49,6 +50,7 @@ function createTabOptions(title: string, icon: LucideIcon): BottomTabNavigationO
 export function TabNavigator() {
   const { t } = useLingui();
   const { bottom } = useSafeAreaInsets();
+  useTimeZoneSync();
   return (
     <Tab.Navigator
       screenOptions={{
