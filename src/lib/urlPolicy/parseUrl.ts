@@ -26,8 +26,9 @@ const LONG_URL_LENGTH = 2048;
 /** Returns undefined if `text` is not a valid HTTP(S) URL. */
 export function parseUrl(text: string, baseUrl?: string): ParsedUrl | undefined {
   const href = serializeUrl(text, baseUrl);
-  const [, hostname, pathname, search = ""] = HREF_PARTS.exec(href) ?? [];
-  if (!hostname || !pathname) return undefined;
+  const parts = HREF_PARTS.exec(href);
+  if (!parts) return undefined;
+  const [, hostname = "", pathname = "", search = ""] = parts;
   return { href, host: normalizeHost(hostname), path: normalizePath(pathname), search };
 }
 
@@ -36,20 +37,21 @@ function serializeUrl(text: string, baseUrl?: string): string {
   // Android allows a load that is not judged in 250 ms, and Expo's URL class is slow on long input.
   if (SERIALIZED_URL.test(text) && !POSSIBLE_DOT_SEGMENT.test(text)) return text;
   try {
-    return new URL(text.length > LONG_URL_LENGTH ? escapePlusSigns(text) : text, baseUrl).href;
+    return new URL(decodePlusSigns(text), baseUrl).href;
   } catch {
     return "";
   }
 }
 
-/** Expo's query parser takes quadratic time in the count of "+", but not of the equal "%20". */
-function escapePlusSigns(text: string): string {
-  return text.replace(/\?[^#]*/, (search) => search.replace(/\+/g, "%20"));
+/** Expo's query parser takes quadratic time in the count of "+", but not of the spaces they encode. */
+function decodePlusSigns(text: string): string {
+  if (text.length < LONG_URL_LENGTH) return text;
+  return text.replace(/\?[^#]*/, (search) => search.replace(/\+/g, " "));
 }
 
 /** Returns the trimmed values of `key`. An absent key counts as one empty value. */
 export function getQueryValues({ search }: ParsedUrl, key: string): string[] {
-  const values = new URLSearchParams(escapePlusSigns(search)).getAll(key);
+  const values = new URLSearchParams(decodePlusSigns(search)).getAll(key);
   return values.length > 0 ? values.map((value) => value.trim()) : [""];
 }
 

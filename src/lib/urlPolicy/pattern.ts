@@ -82,13 +82,13 @@ function compilePattern(pattern: string, quantifier: Quantifier) {
     if (captures.includes(undefined)) return undefined;
     return pathRegExp.exec(url.path)?.[1] ?? captures.join("");
   };
-  return [host && compileGlobs([host]), matchPathAndQuery] as const;
+  return { hostRegExp: host && compileGlobs([host]), match: matchPathAndQuery };
 }
 
 /** Creates a function that returns the result of the first rule that matches a URL. */
 export function compileRules<Result>(rules: PatternRule<Result>[]) {
   const entries = rules.flatMap(([patterns = [], createResult, quantifier = "some"]) =>
-    patterns.map((pattern) => [...compilePattern(pattern, quantifier), createResult] as const),
+    patterns.map((pattern) => ({ createResult, ...compilePattern(pattern, quantifier) })),
   );
   // Host patterns cost the most, and a session visits few hosts.
   const entriesByHost = new Map<string, typeof entries>();
@@ -96,7 +96,7 @@ export function compileRules<Result>(rules: PatternRule<Result>[]) {
   function getEntries({ host, isOwnHost }: PlatformUrl) {
     let hostEntries = entriesByHost.get(host);
     if (!hostEntries) {
-      hostEntries = entries.filter(([hostRegExp]) =>
+      hostEntries = entries.filter(({ hostRegExp }) =>
         hostRegExp ? hostRegExp.test(host) : isOwnHost,
       );
       if (entriesByHost.size < MAX_CACHED_HOSTS) entriesByHost.set(host, hostEntries);
@@ -105,8 +105,8 @@ export function compileRules<Result>(rules: PatternRule<Result>[]) {
   }
 
   return (url: PlatformUrl): Result | undefined => {
-    for (const [, matchPathAndQuery, createResult] of getEntries(url)) {
-      const capture = matchPathAndQuery(url);
+    for (const { match, createResult } of getEntries(url)) {
+      const capture = match(url);
       if (capture !== undefined) return createResult(capture, url.href);
     }
     return undefined;
