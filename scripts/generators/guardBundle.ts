@@ -9,9 +9,11 @@ import { minify } from "uglify-js";
 const INTERNAL_KEYS = [
   "\\w+(Patterns|Rewrites)|hosts|ignoredPathPrefix",
   "urlRules|purpose|hideTargets|selector|paths|shadowHost|effect",
-  "kind|itemId|isSignIn|routeId|isOwnHost|path",
-  "slide|sibling|track|scroller|snapshot|elements|time",
+  "kind|itemId|isSignIn|routeId|rewriteUrl|singleItemUrl|isOwnHost|path",
+  "slide|sibling|track|scroller|snapshot|elements|time|isInScope",
 ];
+// Parameters of the enclosing function, which get short names.
+const ALIASED_GLOBALS = "window,document,history,location,Object,getComputedStyle,HTMLMediaElement";
 
 export function generateModule(): string {
   const { outputFiles, mangleCache } = buildSync({
@@ -20,14 +22,16 @@ export function generateModule(): string {
     minify: true,
     mangleProps: new RegExp(`^(${INTERNAL_KEYS.join("|")})$`),
     mangleCache: {},
-    format: "iife",
+    format: "esm",
+    // In strict mode, a wrapper that cannot be assigned throws.
+    banner: { js: '"use strict";' },
     target: "es2020",
     write: false,
   });
   // UglifyJS inlines single-use functions, which esbuild does not.
   const { code, error } = minify(
     outputFiles.map((file) => file.text),
-    { module: false, compress: { passes: 3 } },
+    { module: false, compress: { passes: 3 }, enclose: `${ALIASED_GLOBALS}:${ALIASED_GLOBALS}` },
   );
   if (error) throw error;
   return `export const GUARD_BUNDLE: string = ${JSON.stringify(code)};

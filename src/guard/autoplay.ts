@@ -1,8 +1,9 @@
 // Detects a site moving from a finished video to the next by itself. The "ended" event alone cannot
 // tell, because an ad ends too, so the decision waits for the navigation that follows.
-import { addListeners, getPageUrl, getTime, tryCall } from "./dom";
+import { addListeners, addUserInputListener, getPageUrl, getTime, tryCall } from "./dom";
 import { lockMode } from "./pagerLock";
 
+const NAVIGATION_TYPE_BACK_FORWARD = 2;
 const STORAGE_KEY = "errand:ended";
 /** Some players advance just before the "ended" event. */
 const END_MARGIN_SECONDS = 0.3;
@@ -60,8 +61,7 @@ export const takeAutoAdvanceSource = () =>
     const endedUrl = sessionStorage.getItem(STORAGE_KEY);
     sessionStorage.removeItem(STORAGE_KEY);
     // Unlike its successor, `performance.navigation` is already populated at document start.
-    const { type, TYPE_BACK_FORWARD } = performance.navigation;
-    if (!endedUrl || type === TYPE_BACK_FORWARD) return undefined;
+    if (!endedUrl || performance.navigation.type === NAVIGATION_TYPE_BACK_FORWARD) return undefined;
     isPlaybackHeld = true;
     return isSiblingUrl(endedUrl, getPageUrl()) ? endedUrl : undefined;
   });
@@ -73,8 +73,7 @@ export const installAutoplayDetection = () => {
       endTime = getTime();
     }
   });
-  addListeners(["pointerdown", "click", "keydown"], (event) => {
-    if (!event.isTrusted) return;
+  addUserInputListener((event) => {
     isPlaybackHeld = false;
     // Scrolling the comments during a countdown does not choose the next video.
     if (event.type !== "pointerdown") inputTime = getTime();

@@ -12,6 +12,10 @@ export const addListeners = <EventType extends Event>(
   for (const type of types) target.addEventListener(type, listener as EventListener, true);
 };
 
+/** Listens for touches, clicks and keys, except those that a script dispatched. */
+export const addUserInputListener = (listener: (event: Event) => void) =>
+  addListeners(["pointerdown", "click", "keydown"], (event) => event.isTrusted && listener(event));
+
 export const getTime = () => performance.now();
 
 export const getPageUrl = () => location.href;

@@ -17,7 +17,7 @@ const targets = hideTargets.map((entry) => {
   const target: ScopedHideTarget = typeof entry === "string" ? { selector: entry } : entry;
   return {
     ...target,
-    matches: target.paths ? createUrlMatcher(urlRules, target.paths) : () => true,
+    isInScope: target.paths ? createUrlMatcher(urlRules, target.paths) : () => true,
   };
 });
 /** Undefined stands for the document. */
@@ -40,7 +40,7 @@ const sheetUpdaters = hostNames.map((hostName) => {
 });
 
 export const applyHideRules = (url: string, isSignIn: boolean) => {
-  activeTargets = isSignIn ? [] : targets.filter((target) => target.matches(url));
+  activeTargets = isSignIn ? [] : targets.filter((target) => target.isInScope(url));
   for (const updateSheet of sheetUpdaters) updateSheet();
 };
 

@@ -5,7 +5,7 @@ import type { Verdict } from "@/types/verdict";
 import { isAutoAdvance, resetAutoplay, saveEndedUrl } from "./autoplay";
 import { reportBlocked, reportReady, reportReadyIfChanged } from "./bridge";
 import { judgeUrl, purpose, urlRules } from "./config";
-import { getPageUrl } from "./dom";
+import { getPageUrl, isCurrentPage } from "./dom";
 import { applyHideRules } from "./hideRules";
 import { setPagerLockMode } from "./pagerLock";
 import { visitAllRoots } from "./roots";
@@ -66,7 +66,8 @@ export const checkLocation = () => {
       if (!followRewrite(url, verdict)) reportBlocked(url, true);
       return;
     }
-    resetAutoplay();
+    // An overlay that only sets the fragment leaves the site's autoplay countdown running.
+    if (allowedEntry && !isCurrentPage(allowedEntry.url)) resetAutoplay();
     configurePage(url, verdict);
   }
   allowedEntry = { url, index: getEntryIndex(), state: history.state };

@@ -2,7 +2,6 @@ import { addListeners, isCurrentPage, navigationApi, resolveUrl } from "./dom";
 
 const { replaceState } = history;
 let estimatedIndex = 0;
-let knownLength = history.length;
 
 /** True during the guard's own call to load a document, which must not be judged again. */
 export let isOwnNavigation = false;
@@ -47,7 +46,6 @@ export const observeHistory = (
 ) => {
   const handleChange = (entryIndex: number) => {
     estimatedIndex = entryIndex;
-    knownLength = history.length;
     onChange();
   };
 
@@ -86,8 +84,10 @@ export const observeHistory = (
     };
     addListeners(["currententrychange"], handleEntryChange, navigationApi);
   } else {
-    new MutationObserver(() =>
-      handleChange(estimatedIndex + (history.length === knownLength ? 0 : 1)),
-    ).observe(document, { childList: true, attributes: true, subtree: true });
+    new MutationObserver(onChange).observe(document, {
+      childList: true,
+      attributes: true,
+      subtree: true,
+    });
   }
 };

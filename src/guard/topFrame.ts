@@ -7,7 +7,7 @@ import {
   takeAutoAdvanceSource,
 } from "./autoplay";
 import { sendMessage } from "./bridge";
-import { addListeners } from "./dom";
+import { addUserInputListener } from "./dom";
 import { installHideRules, isInHiddenBlock } from "./hideRules";
 import { installMediaControl } from "./media";
 import { installNavigationGuard } from "./navigation";
@@ -23,8 +23,8 @@ let isSuspended = false;
 
 const reportFirstInteraction = () => {
   let isReported = false;
-  addListeners(["pointerdown", "click", "keydown"], (event) => {
-    if (isReported || !event.isTrusted) return;
+  addUserInputListener(() => {
+    if (isReported) return;
     isReported = true;
     sendMessage({ type: "interaction" });
   });

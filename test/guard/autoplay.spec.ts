@@ -60,6 +60,21 @@ test("scrolling during the countdown does not permit an auto-advance", async ({ 
   await expectReloadWithoutNotice(guard, "/watch?v=first");
 });
 
+test("an overlay's fragment does not permit an auto-advance", async ({ guard, page }) => {
+  await guard.open("/watch?v=first", { body });
+  await playToEnd(page);
+  await page.evaluate(`history.pushState(null, "", "#sheet"); ${PUSH_NEXT}`);
+  await waitUntil(async () => expect(await guard.getDocumentCount()).toBe(2));
+  await expect(page).toHaveURL(guard.getUrl("/watch?v=first#sheet"));
+});
+
+test("a list can change its page number after a preview ends", async ({ guard, page }) => {
+  await guard.open("/results?page=1", { body });
+  await playToEnd(page);
+  await page.evaluate(`history.replaceState(null, "", "/results?page=2")`);
+  await guard.waitForLastMessage("ready", "/results?page=2");
+});
+
 test("the finished video replays only after a tap", async ({ guard, page }) => {
   await guard.open("/watch?v=first", { body });
   await playToEnd(page);

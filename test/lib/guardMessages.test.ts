@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { parseGuardMessage } from "@/lib/guardMessages";
 import { MAX_REPORTED_URL_LENGTH } from "@/lib/guardProtocol";

@@ -1,6 +1,6 @@
 import { runInNewContext } from "node:vm";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { ROUTE_IDS } from "@/constants/routes";
 import { GUARD_HANDLE_KEY } from "@/lib/guardProtocol";
