@@ -100,6 +100,37 @@ input.dev-date-time {
   font-size: 16px;
 }
 
+/* react-native-web ignores a switch's thumbColor and hitSlop. This draws it as a phone does. */
+div:has(> input[role="switch"]) {
+  width: 48px !important;
+  height: 28px !important;
+}
+div:has(> input[role="switch"]) > :nth-child(1) {
+  height: 100%;
+  border-radius: 14px !important;
+}
+div:has(> input[role="switch"]) > :nth-child(2) {
+  width: 24px !important;
+  height: 24px !important;
+  margin-left: 2px !important;
+  background: var(--on-primary) !important;
+}
+div:has(> input[role="switch"]:checked) > :nth-child(2) {
+  margin-left: -26px !important;
+}
+input[role="switch"] {
+  top: -10px;
+  height: 48px;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+textarea:focus-visible {
+  outline: none;
+}
+
 @media (min-width: 820px) {
   html {
     display: grid;

@@ -7,7 +7,7 @@ import { CloseHeader, GroupedScreen } from "@/components/layout";
 import { BillingResultBanner } from "@/components/pro/BillingResultBanner";
 import { PlanPicker } from "@/components/pro/PlanPicker";
 import { ProBenefits } from "@/components/pro/ProBenefits";
-import { Banner, Button, playSuccessHaptic, Text } from "@/components/ui";
+import { Banner, Button, Logo, playSuccessHaptic, Text } from "@/components/ui";
 import { useApp, useIsPro } from "@/hooks/useApp";
 import { useBillingAction } from "@/hooks/useBillingAction";
 import type { ScreenProps } from "@/types/navigation";
@@ -31,6 +31,16 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
       {route.params?.hasLapsed && (
         <Banner message={t`Pro is no longer active, so that session has ended.`} />
       )}
+      <View className="items-center gap-3">
+        <Logo size={64} />
+        <Text
+          role="heading"
+          aria-level={2}
+          size="xl"
+          weight="bold"
+          className="text-center"
+        >{t`Stay in touch, still without the feed`}</Text>
+      </View>
       <ProBenefits />
       <View className="gap-2">
         <PlanPicker

@@ -1,15 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
 import Constants from "expo-constants";
-import { Image, View } from "react-native";
+import { View } from "react-native";
 
 import { BackHeader, GroupedScreen } from "@/components/layout";
-import { Group, LinkRow, Text } from "@/components/ui";
+import { Group, LinkRow, Logo, Text } from "@/components/ui";
 import { FileTextIcon, ShieldIcon } from "@/components/ui/icons";
 import { APP_NAME } from "@/constants/app";
 import { INDEPENDENCE_NOTE } from "@/i18n/legal";
 import type { ScreenProps } from "@/types/navigation";
-
-import logo from "../../../assets/images/splash-icon.png";
 
 export function AboutScreen({ navigation }: ScreenProps<"About">) {
   const { t, i18n } = useLingui();
@@ -18,7 +16,7 @@ export function AboutScreen({ navigation }: ScreenProps<"About">) {
   return (
     <GroupedScreen header={<BackHeader title={t`About`} />}>
       <View className="items-center gap-1 py-4">
-        <Image aria-hidden source={logo} style={{ width: 100, height: 100 }} />
+        <Logo size={100} />
         <Text size="xl" weight="bold" className="mt-3">
           {APP_NAME}
         </Text>

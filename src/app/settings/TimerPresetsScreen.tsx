@@ -43,6 +43,7 @@ export function TimerPresetsScreen() {
             <IconButton
               icon={TrashIcon}
               color="muted"
+              size={20}
               label={t`Remove ${duration}`}
               onPress={() => removePreset(minutes)}
             />

@@ -105,6 +105,7 @@ export function BlockingSection() {
                 <IconButton
                   icon={TrashIcon}
                   color="muted"
+                  size={20}
                   label={t`Remove ${appName}`}
                   onPress={() => records.removeItem("blockSelections", selection.id)}
                 />

@@ -25,7 +25,7 @@ export function PlatformGrid() {
   }
 
   return (
-    <View className="flex-row flex-wrap rounded-xl bg-card py-2">
+    <View className="flex-row flex-wrap rounded-xl border border-line bg-card py-2">
       {platforms.map((platform) => (
         <Touchable
           key={platform.id}

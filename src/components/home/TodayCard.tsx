@@ -29,7 +29,7 @@ export function TodayCard() {
   const hasLimit = minutesLeft !== Infinity;
 
   return (
-    <View testID="today-card" className="gap-3 rounded-xl bg-card p-4">
+    <View testID="today-card" className="gap-3 rounded-xl border border-line bg-card p-4">
       <Text role="heading" aria-level={2} size="sm" weight="semibold" tone="muted">
         {t`Timed browsing today`}
       </Text>

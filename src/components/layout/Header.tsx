@@ -69,12 +69,12 @@ export function EditorHeader({ title, onCancel, onSave }: EditorHeaderProps) {
         <Button
           isInBar
           variant="ghost"
-          className="min-w-[72px] px-2"
+          className="min-w-[72px]"
           label={t`Cancel`}
           onPress={onCancel}
         />
       }
-      trailing={<Button isInBar className="min-w-[72px]" label={t`Save`} onPress={onSave} />}
+      trailing={<Button isInBar className="mr-2 min-w-16" label={t`Save`} onPress={onSave} />}
     />
   );
 }

@@ -9,11 +9,12 @@ import type { Destination } from "@/types/destination";
 import type { StackParams } from "@/types/navigation";
 import type { Platform, Route } from "@/types/platform";
 
-function getHint(destination: Destination): string | undefined {
+function getHint(destination: Destination, route: Route): string | undefined {
   if (destination.kind !== "page" || destination.source === "route") return undefined;
   const { label } = destination;
   if (destination.source === "link") return t`Opens only this link.`;
-  return destination.source === "query" ? t`Opens the search results.` : t`Opens ${label}.`;
+  if (destination.source !== "query") return t`Opens ${label}.`;
+  return route.id === "search" ? undefined : t`Opens the search results.`;
 }
 
 function getError(destination: Destination): string | undefined {
@@ -107,7 +108,7 @@ export function DestinationField(props: DestinationFieldProps) {
         {...input}
         label={getLabel()}
         placeholder={t`A topic, @name or link`}
-        hint={getHint(destination)}
+        hint={getHint(destination, route)}
         error={shouldShowError ? getError(destination) : undefined}
         autoCapitalize="none"
         autoCorrect={false}

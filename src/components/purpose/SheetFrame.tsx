@@ -41,7 +41,10 @@ export function SheetFrame({ platform, title, action, children }: SheetFrameProp
           onPress={goBack}
         />
         <FadeIn riseDistance={160}>
-          <View testID="purpose-sheet" className="shrink rounded-t-2xl bg-grouped">
+          <View
+            testID="purpose-sheet"
+            className="shrink rounded-t-2xl border-t border-line bg-grouped"
+          >
             <View className="flex-row items-center gap-3 p-4">
               <PlatformGlyph platform={platform} size={40} />
               <Text

@@ -39,13 +39,7 @@ export function Banner({ title, message, icon, isError, action, className }: Ban
           </Text>
         )}
         <Text size="sm">{message}</Text>
-        {action && (
-          <Button
-            variant="ghost"
-            className="-mb-3 max-w-full justify-start self-start px-0"
-            {...action}
-          />
-        )}
+        {action && <Button variant="ghost" className="-mx-4 -mb-3 self-start" {...action} />}
       </View>
     </View>
   );

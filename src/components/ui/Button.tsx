@@ -1,14 +1,14 @@
 import { cva } from "class-variance-authority";
+import { View } from "react-native";
 
 import type { ColorRole } from "@/constants/colors";
-import { mergeClasses } from "@/lib/classNames";
 
 import { Icon } from "./Icon";
 import type { LucideIcon } from "./icons";
 import { BAR_FONT_SCALE, Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const buttonVariants = cva("flex-row items-center gap-2 rounded-lg px-4 py-2", {
+const buttonVariants = cva("flex-row items-center justify-center gap-2 py-2", {
   variants: {
     variant: {
       primary: "bg-primary",
@@ -16,7 +16,7 @@ const buttonVariants = cva("flex-row items-center gap-2 rounded-lg px-4 py-2", {
       ghost: "",
       destructive: "bg-destructive",
     },
-    isInBar: { true: "rounded-full px-3" },
+    isInBar: { true: "rounded-full px-3", false: "min-h-12 rounded-lg px-4" },
   },
 });
 
@@ -42,23 +42,24 @@ export function Button({
   label,
   variant = "primary",
   icon,
-  isInBar,
-  className,
+  isInBar = false,
   ...props
 }: ButtonProps) {
   const tone = LABEL_TONES[variant];
   return (
-    <Touchable className={mergeClasses(buttonVariants({ variant, isInBar }), className)} {...props}>
-      {icon && <Icon icon={icon} color={tone} />}
-      <Text
-        weight="semibold"
-        size={isInBar ? "sm" : "base"}
-        tone={tone}
-        maxFontSizeMultiplier={isInBar ? BAR_FONT_SCALE : undefined}
-        className="shrink text-center"
-      >
-        {label}
-      </Text>
+    <Touchable {...props}>
+      <View className={buttonVariants({ variant, isInBar })}>
+        {icon && <Icon icon={icon} color={tone} />}
+        <Text
+          weight="semibold"
+          size={isInBar ? "sm" : "base"}
+          tone={tone}
+          maxFontSizeMultiplier={isInBar ? BAR_FONT_SCALE : undefined}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      </View>{" "}
     </Touchable>
   );
 }
@@ -67,13 +68,20 @@ interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   color?: ColorRole;
+  size?: 20 | 24;
   onPress(): void;
 }
 
-export function IconButton({ icon, label, color = "foreground", onPress }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  color = "foreground",
+  size = 24,
+  onPress,
+}: IconButtonProps) {
   return (
     <Touchable aria-label={label} className="items-center" onPress={onPress}>
-      <Icon icon={icon} size={24} color={color} />
+      <Icon icon={icon} size={size} color={color} />
     </Touchable>
   );
 }

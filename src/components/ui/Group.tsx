@@ -1,6 +1,8 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { mergeClasses } from "@/lib/classNames";
+
 import { Text } from "./Text";
 
 interface GroupProps extends PropsWithChildren {
@@ -30,11 +32,11 @@ export function Group({ title, badge, footnote, role, children }: GroupProps) {
           {badge}
         </View>
       )}
-      <View role={role} className="overflow-hidden rounded-xl bg-card">
+      <View role={role} className="overflow-hidden rounded-xl border border-line bg-card">
         {Children.toArray(children)
           .filter(isValidElement)
           .map((row, index) => (
-            <View key={row.key} className={index > 0 ? "border-t border-line" : "border-line"}>
+            <View key={row.key} className={mergeClasses("border-line", index > 0 && "border-t")}>
               {row}
             </View>
           ))}

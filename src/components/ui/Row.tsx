@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, Switch, View } from "react-native";
 
 import { useColors } from "@/hooks/useColors";
+import { mergeClasses } from "@/lib/classNames";
 
 import { playChoiceHaptic } from "./haptics";
 import { Icon } from "./Icon";
@@ -87,7 +88,15 @@ interface ChoiceRowProps extends RowProps {
 
 export function ChoiceRow({ role = "radio", isSelected, onPress, ...row }: ChoiceRowProps) {
   const check = (
-    <View className="w-5">{isSelected && <Icon icon={CheckIcon} color="accent" />}</View>
+    <View
+      className={mergeClasses(
+        "size-6 items-center justify-center border",
+        role === "radio" ? "rounded-full" : "rounded-md",
+        isSelected ? "border-primary bg-primary" : "border-edge",
+      )}
+    >
+      {isSelected && <Icon icon={CheckIcon} size={16} color="on-primary" />}
+    </View>
   );
   return (
     <Touchable
@@ -116,9 +125,12 @@ export function SwitchRow({ value, onChange, onPress, trailing, ...row }: Switch
   return (
     <View className="flex-row items-center pr-4">
       {onPress ? (
-        <Touchable className="flex-1" onPress={onPress}>
-          <Row {...row} />
-        </Touchable>
+        <>
+          <View className="flex-1">
+            <LinkRow {...row} onPress={onPress} />
+          </View>
+          <View className="-ml-2 mr-3 h-8 w-px bg-line" />
+        </>
       ) : (
         <Pressable
           aria-hidden

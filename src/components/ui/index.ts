@@ -12,6 +12,7 @@ export { Group } from "./Group";
 export { playChoiceHaptic, playSuccessHaptic, playWarningHaptic } from "./haptics";
 export { Icon } from "./Icon";
 export { KeyboardInset } from "./KeyboardInset";
+export { Logo } from "./Logo";
 export { Meter } from "./Meter";
 export { MinutesDialog, PromptDialog } from "./PromptDialog";
 export { ActionRow, ChoiceRow, LinkRow, Row, SwitchRow } from "./Row";
