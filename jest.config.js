@@ -33,10 +33,16 @@ module.exports = {
       preset: "jest-expo",
       testMatch: ["<rootDir>/test/{store,components,device}/**/*.test.{ts,tsx}"],
       resolver: "react-native-worklets/jest/resolver.js",
-      transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
+      transform: {
+        "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"],
+        "\\.po$": "<rootDir>/test/setup/poTransformer.js",
+      },
       transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join("|")})`],
-      moduleNameMapper: sourceAlias,
-      setupFiles: ["<rootDir>/test/setup/hermesGlobals.ts"],
+      moduleNameMapper: { "\\.css$": "<rootDir>/test/setup/emptyStyleSheet.js", ...sourceAlias },
+      setupFiles: [
+        "<rootDir>/test/setup/hermesGlobals.ts",
+        "<rootDir>/test/setup/nativeModules.ts",
+      ],
     },
   ],
 };

@@ -1,0 +1,1 @@
+// Stands in for src/global.css, which only a bundler can import.
