@@ -77,6 +77,22 @@ describe("iOS", () => {
     },
   );
 
+  test("cancels a request with a nil URL before it builds an event", () => {
+    expectInOrder(implementation, [
+      "if (request.URL.absoluteString == nil)",
+      '@"targetUrl": request.URL.absoluteString',
+    ]);
+  });
+
+  test.each([
+    '@"targetUrl": url.absoluteString',
+    '@"url": message.frameInfo.request.URL.absoluteString',
+    '@"data": message.body',
+    '@"navigationType": message.body',
+  ])("defaults the nullable dictionary entry %s to an empty string", (entry) => {
+    expect(implementation).toContain(`${entry} ?: @""`);
+  });
+
   test("does not filter cancellations out of the error event", () => {
     expect(implementation).not.toMatch(/error\.code == (NSURLErrorCancelled|101|102)/);
   });
@@ -125,6 +141,10 @@ describe("Android", () => {
 
   test("neither parses a download's file name nor enqueues the download", () => {
     expect(manager).not.toMatch(/guessFileName|DownloadManager\.Request|downloadFile/);
+  });
+
+  test("checks the view's URL for null on a TLS error", () => {
+    expect(client).toContain("topWindowUrl != null && !topWindowUrl.equalsIgnoreCase(");
   });
 
   test("checks a message's type before reading it as a string", () => {
