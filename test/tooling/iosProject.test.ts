@@ -1,4 +1,4 @@
-import { readdirSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import plist from "@expo/plist";
 import { IOSConfig } from "expo/config-plugins";
 import appConfig from "../../app.json";
@@ -115,6 +115,12 @@ describe("privacy", () => {
 
   test("async storage keeps its default exclusion from backups", () => {
     expect(infoPlist).not.toHaveProperty("RCTAsyncStorageExcludeFromBackup");
+  });
+
+  test("Info.plist has the app group under the key that the backup exclusion reads", () => {
+    const sourcePath = require.resolve("../../modules/site-data/ios/BackupExclusion.swift");
+    const [, appGroupKey] = /appGroupKey = "(\w+)"/.exec(readFileSync(sourcePath, "utf8"));
+    expect(infoPlist[appGroupKey]).toBe("$(REACT_NATIVE_DEVICE_ACTIVITY_APP_GROUP)");
   });
 });
 
