@@ -1,5 +1,5 @@
 import { memo, useEffect, useImperativeHandle, useLayoutEffect, useState } from "react";
-import { View } from "react-native";
+import { AppState, View } from "react-native";
 import { WebView } from "react-native-webview";
 
 import type { WebSurfaceProps } from "@/services/webSurface";
@@ -28,7 +28,9 @@ export function WebSurface({ ref, ...props }: WebSurfaceProps) {
   }, [channel, reportInitialLoad]);
 
   useEffect(() => {
-    if (isSuspended) channel.runScript(DISMISS_KEYBOARD_SCRIPT);
+    // Face ID and password managers deactivate the app, and then autofill the focused field.
+    const isAppActive = AppState.currentState === "active";
+    if (isSuspended && isAppActive) channel.runScript(DISMISS_KEYBOARD_SCRIPT);
   }, [channel, isSuspended]);
 
   useImperativeHandle(
@@ -45,7 +47,8 @@ export function WebSurface({ ref, ...props }: WebSurfaceProps) {
       className="flex-1"
       // View flattening would reparent the native web view whenever `isSuspended` changes.
       collapsable={false}
-      pointerEvents={isSuspended ? "none" : "auto"}
+      // On iOS, "none" clears userInteractionEnabled, which would also blur the focused field.
+      pointerEvents={isSuspended ? "box-only" : "auto"}
       aria-hidden={isSuspended}
     >
       {shouldRenderWebView && (

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import {
   emitDocumentLoad,
@@ -105,10 +106,21 @@ describe.each(["ios", "android"])("WebSurface props on %s", (os) => {
     expect(queryNativeView().props.allowsFullscreenVideo).toBe(true);
   });
 
-  test("takes no touch, screen reader or keyboard input while suspended", () => {
+  test("takes no touch or screen reader input while suspended", () => {
     renderLoadedSurface(os).updateProps({ isSuspended: true });
-    expect(screen.toJSON().props).toMatchObject({ pointerEvents: "none", "aria-hidden": true });
+    expect(screen.toJSON().props).toMatchObject({ pointerEvents: "box-only", "aria-hidden": true });
+  });
+
+  test("blurs the focused field when suspended in an active app", () => {
+    AppState.currentState = "active";
+    renderLoadedSurface(os).updateProps({ isSuspended: true });
     expect(getCommandArguments("injectJavaScript")).toEqual([expect.stringContaining("blur()")]);
+  });
+
+  test.each(["inactive", "background"])("keeps the focus for autofill in state %s", (appState) => {
+    AppState.currentState = appState;
+    renderLoadedSurface(os).updateProps({ isSuspended: true });
+    expect(getCommandArguments("injectJavaScript")).toEqual([]);
   });
 
   test("forwards goBack to the native view", () => {
