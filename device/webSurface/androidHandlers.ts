@@ -42,7 +42,9 @@ export function createAndroidHandlers(
 
     // Fires once the history has changed, for a new document or within the current one.
     onLoadStart({ nativeEvent: { url, canGoBack } }) {
-      if (url !== failedUrl) tracker.commitLoad(url, canGoBack);
+      if (url === failedUrl) return;
+      if (tracker.uncommittedUrl === null) tracker.reportUrlIfChanged(url, canGoBack);
+      else tracker.commitLoad(url, canGoBack);
     },
 
     // Also fires for a download, a 204 response and a refused redirect, whose `url` never commits.

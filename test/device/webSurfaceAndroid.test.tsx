@@ -44,6 +44,12 @@ test("reports pushState as a url event without loadstart", () => {
   expect(surface.takeEvents()).toEqual([{ type: "url", url: FEED_URL, canGoBack: true }]);
 });
 
+test("emits no event for a replaceState call that keeps the URL", () => {
+  const surface = renderLoadedSurface("android");
+  emitNativeEvent("onLoadingStart", { url: INITIAL_URL });
+  expect(surface.takeEvents()).toEqual([]);
+});
+
 test("reports a document that loaded without a request, as after a POST or Back", () => {
   const surface = renderLoadedSurface("android");
   emitDocumentLoad(FEED_URL);
