@@ -71,8 +71,10 @@ export function createSessionStore({ clock, records, time }: StoreContext) {
     const session = countElapsedTime(previous, monotonicTime);
     if (session.state === "active" && isPageActive && time.state.getState().isForeground) {
       countedUntil = monotonicTime;
-      cancelTick = clock.startTimer(getRemainingMs(session) % SECOND_MS || SECOND_MS, runTick);
       if (monotonicTime - savedAt >= SAVE_INTERVAL_MS) saveSession(session);
+      const countdownDelayMs = getRemainingMs(session) % SECOND_MS || SECOND_MS;
+      const saveDelayMs = savedAt + SAVE_INTERVAL_MS - monotonicTime;
+      cancelTick = clock.startTimer(Math.min(countdownDelayMs, saveDelayMs), runTick);
     } else {
       saveSession(session);
       ledger.commitTotals();
@@ -121,7 +123,8 @@ export function createSessionStore({ clock, records, time }: StoreContext) {
   function setPageActive(isActive: boolean) {
     if (isActive === isPageActive) return;
     isPageActive = isActive;
-    runTick();
+    // A tick in the background would move `lastSeenAt` and so shorten the absence.
+    if (time.state.getState().isForeground) runTick();
   }
 
   time.onForegroundChange((isForeground) => {
@@ -137,11 +140,9 @@ export function createSessionStore({ clock, records, time }: StoreContext) {
   if (savedSession) {
     const { usage, ...session } = savedSession;
     ledger.commitTotals();
-    if (session.state === "ended" || isAbsenceTooLong(session, clock.getWallTime())) {
-      closeSession(session, "absence");
-    } else {
-      state.setState({ session });
-    }
+    if (session.state === "ended") closeSession(session, "user");
+    else if (isAbsenceTooLong(session, clock.getWallTime())) closeSession(session, "absence");
+    else state.setState({ session });
   }
 
   return { state, startSession, endSession, extendSession, getOfferedExtensionMin, setPageActive };

@@ -4,12 +4,15 @@ import * as v from "valibot";
 import { DAILY_LIMIT_MINUTES, SESSION_MINUTES } from "@/constants/limits";
 import { ROUTE_IDS } from "@/constants/routes";
 
+/** The range of `Date`. Formatting an instant beyond it throws. */
+const MAX_DATE_MS = 8.64e15;
+
 function defineInteger({ min, max }: { min: number; max: number }) {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
 const uuid = v.pipe(v.string(), v.uuid());
-const instant = v.number();
+const instant = v.pipe(v.number(), v.minValue(-MAX_DATE_MS), v.maxValue(MAX_DATE_MS));
 const duration = v.pipe(v.number(), v.minValue(0));
 const localDate = v.pipe(v.string(), v.isoDate());
 const localTime = v.pipe(v.string(), v.isoTime());

@@ -6,11 +6,12 @@ import { findPlatform } from "@/platforms";
 import {
   COLLECTION_SCHEMAS,
   SINGLETON_SCHEMAS,
+  type CollectionItem,
   type CollectionName,
   type Records,
 } from "@/types/records";
 
-import { createDefaultRecords, FORMAT_VERSION, parseKey } from "./format";
+import { createDefaultRecords, FORMAT_VERSION, getItemId, parseKey } from "./format";
 
 const SESSION_RETENTION_MS = 90 * DAY_MS;
 
@@ -38,7 +39,7 @@ function isCollectionName(group: string): group is CollectionName {
 }
 
 /** Undefined if `value` is damaged. */
-function parseRecord(group: string, value: string): object | undefined {
+function parseRecord(group: string, id: string, value: string): object | undefined {
   const envelope = v.safeParse(envelopeSchema, value);
   const schema = schemasByGroup.get(group);
   if (!envelope.success || !schema) return undefined;
@@ -48,6 +49,9 @@ function parseRecord(group: string, value: string): object | undefined {
   }
   const { success, output: record } = v.safeParse(schema, data);
   if (!success || record === null) return undefined;
+  // An item under another id's key could be neither edited nor deleted.
+  const itemId = isCollectionName(group) ? getItemId(record as CollectionItem<typeof group>) : "";
+  if (itemId !== id) return undefined;
   const hasUnknownPlatform = "platformId" in record && !findPlatform(String(record.platformId));
   return hasUnknownPlatform ? undefined : record;
 }
@@ -68,7 +72,7 @@ export async function loadRecords(now: number): Promise<LoadResult> {
     // iOS answers null for a listed key whose file is gone, after a kill during its removal.
     if (value === null) continue;
     const { group, id } = parseKey(key);
-    const record = parseRecord(group, value);
+    const record = parseRecord(group, id, value);
     if (!record) damagedValues.set(key, value);
     else if (isCollectionName(group)) Object.assign(records[group], { [id]: record });
     else Object.assign(records, { [group]: record });
