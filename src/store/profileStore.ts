@@ -53,13 +53,15 @@ export function createProfileStore({ clock, records, siteData }: StoreContext) {
     updatePlatformPref(platformId, { enabled });
   }
 
-  /** Null is the shared store. */
+  /** Null is the shared store. Rejects if `profile` would share another profile's login there. */
   async function resolveStorageKey(profile: AccountProfile): Promise<string | null> {
     const canIsolate = await refreshCapabilities();
     if (getRecords().siteStores.mode === null) {
       updateSiteStores({ mode: canIsolate ? "isolated" : "shared" });
     }
-    return canIsolate ? profile.storageKey : null;
+    if (canIsolate) return profile.storageKey;
+    if (profile.id === ensureProfile(profile.platformId).id) return null;
+    throw new Error(`Profile ${profile.id} needs an isolated store, which is unavailable.`);
   }
 
   /** Calls `detachProfile` once the login is certain to go. Rejects if it is not. */
@@ -69,6 +71,7 @@ export function createProfileStore({ clock, records, siteData }: StoreContext) {
       await siteData.wipeStore(null);
       // An empty shared store strands nothing, so an updated engine may isolate from now on.
       if (getRecords().siteStores.mode === "shared") updateSiteStores({ mode: null });
+      await refreshCapabilities();
     }
     updateSiteStores({ retiredKeys: [...getRecords().siteStores.retiredKeys, storageKey] });
     detachProfile();
@@ -77,9 +80,12 @@ export function createProfileStore({ clock, records, siteData }: StoreContext) {
   }
 
   function signOutProfile(profile: AccountProfile) {
-    return discardLogin(profile, () =>
-      records.putItem("profiles", { ...profile, storageKey: randomUUID(), domain: null }),
-    );
+    return discardLogin(profile, () => {
+      // `profile` may have been renamed or deleted during the `await`.
+      const current = getRecords().profiles[profile.id];
+      if (!current) return;
+      records.putItem("profiles", { ...current, storageKey: randomUUID(), domain: null });
+    });
   }
 
   function deleteProfile(profile: AccountProfile) {

@@ -62,7 +62,7 @@ export function createReminderStore({ clock, notifier, records, time }: StoreCon
     );
     const results = await Promise.allSettled(dueReminders.map(scheduleReminder));
     const isComplete = results.every((result) => result.status === "fulfilled");
-    if (isComplete) syncedContext = context;
+    syncedContext = isComplete ? context : undefined;
     return isComplete;
   }
 
@@ -97,7 +97,8 @@ export function createReminderStore({ clock, notifier, records, time }: StoreCon
   /** Switching on a one-off that has passed moves it to the next occurrence of its time. */
   function setReminderEnabled(reminder: Reminder, enabled: boolean) {
     const hasPassed = getNextFireTime(reminder, clock.getWallTime()) === undefined;
-    return saveReminder({ ...reminder, enabled, date: hasPassed ? null : reminder.date });
+    const date = enabled && hasPassed ? null : reminder.date;
+    return saveReminder({ ...reminder, enabled, date });
   }
 
   function deleteReminder(id: string) {
