@@ -27,6 +27,8 @@ export function getNextMidnight(instant: number): number {
   return dayjs(instant).startOf("day").add(1, "day").startOf("day").valueOf();
 }
 
+/** Skips an hour that daylight saving repeats, whose wall time `toInstant` reads as the first. */
 export function getNextFullHour(instant: number): number {
-  return dayjs(instant).startOf("hour").add(1, "hour").valueOf();
+  const date = new Date(instant);
+  return date.setHours(date.getHours() + 1, 0, 0, 0);
 }

@@ -5,7 +5,8 @@ import { countGraphemes } from "unicode-segmenter/grapheme";
  * keeps a record far below the size that Android's storage can write but not read back.
  */
 const MAX_UNITS_PER_GRAPHEME = 20;
-const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+/** The listed code points are Hangul fillers, blank braille and variation selectors. */
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\u115f\u1160\u3164\uffa0\u2800\ufe00-\ufe0f]/u;
 const PREVIEW_UNIT_COUNT = 400;
 
 export type TextError = "blank" | "too-long";
@@ -22,9 +23,9 @@ export function checkText(text: string, maxLength: number): { length: number; er
 
 /** The first line that has text, cut to more than a list row can show. */
 export function getFirstLine(text: string): string {
+  const startIndex = Math.max(0, text.search(VISIBLE_CHARACTER));
   const [firstLine = ""] = text
-    .trimStart()
-    .slice(0, PREVIEW_UNIT_COUNT)
+    .slice(startIndex, startIndex + PREVIEW_UNIT_COUNT)
     .split(/[\r\n]/, 1);
   return firstLine.replace(/[\ud800-\udbff]$/, "");
 }
