@@ -36,9 +36,10 @@ module.exports = {
       transform: {
         "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"],
         "\\.po$": "<rootDir>/test/setup/poTransformer.js",
+        "\\.css$": "<rootDir>/test/setup/cssTransformer.js",
       },
       transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join("|")})`],
-      moduleNameMapper: { "\\.css$": "<rootDir>/test/setup/emptyStyleSheet.js", ...sourceAlias },
+      moduleNameMapper: sourceAlias,
       setupFiles: [
         "<rootDir>/test/setup/hermesGlobals.ts",
         "<rootDir>/test/setup/nativeModules.ts",

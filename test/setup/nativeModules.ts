@@ -8,7 +8,12 @@ jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").
 // A test overrides these with `jest.mocked(getLocales).mockReturnValue(...)`.
 jest.mock("expo-localization", () => ({
   getLocales: jest.fn(() => [
-    { languageTag: "en-US", languageCode: "en", languageScriptCode: null, regionCode: "US" },
+    {
+      languageTag: "en-US",
+      languageCode: "en",
+      languageScriptCode: null,
+      languageRegionCode: "US",
+    },
   ]),
   getCalendars: jest.fn(() => [{ uses24hourClock: false, firstWeekday: 1, timeZone: "UTC" }]),
 }));

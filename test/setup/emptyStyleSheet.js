@@ -1,1 +1,0 @@
-// Stands in for src/global.css, which only a bundler can import.
