@@ -13,7 +13,14 @@ const INTERNAL_KEYS = [
   "slide|sibling|track|scroller|snapshot|elements|time|isInScope",
 ];
 // Parameters of the enclosing function, which get short names.
-const ALIASED_GLOBALS = "window,document,history,location,Object,getComputedStyle,HTMLMediaElement";
+const ALIASED_GLOBALS =
+  "window,document,history,location,Object,Math,Element,getComputedStyle,HTMLMediaElement";
+
+const UGLIFY_OPTIONS = {
+  module: false,
+  compress: { passes: 3, hoist_vars: true },
+  enclose: `${ALIASED_GLOBALS}:${ALIASED_GLOBALS}`,
+};
 
 export function generateModule(): string {
   const { outputFiles, mangleCache } = buildSync({
@@ -31,7 +38,7 @@ export function generateModule(): string {
   // UglifyJS inlines single-use functions, which esbuild does not.
   const { code, error } = minify(
     outputFiles.map((file) => file.text),
-    { module: false, compress: { passes: 3 }, enclose: `${ALIASED_GLOBALS}:${ALIASED_GLOBALS}` },
+    UGLIFY_OPTIONS,
   );
   if (error) throw error;
   return `export const GUARD_BUNDLE: string = ${JSON.stringify(code)};

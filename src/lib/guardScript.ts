@@ -15,14 +15,13 @@ interface GuardScriptOptions {
   hideRules: HideRule[];
 }
 
-/** Serializes `config` with the property names that the minified bundle reads. */
+/** Serializes `config` as an object literal with the keys that the minified bundle reads. */
 function serializeConfig(config: GuardConfig): string {
-  return JSON.stringify(config, (_, value: unknown) => {
-    if (typeof value !== "object" || value === null || Array.isArray(value)) return value;
-    return Object.fromEntries(
-      Object.entries(value).map(([key, item]) => [MANGLED_KEYS[key] ?? key, item]),
-    );
-  });
+  // Only a key can match, because JSON escapes every quote inside a string.
+  return JSON.stringify(config).replace(
+    /([{,])"(\w+)":/g,
+    (_, delimiter: string, key: string) => `${delimiter}${MANGLED_KEYS[key] ?? key}:`,
+  );
 }
 
 /**

@@ -44,7 +44,7 @@ test("ships only the feed containers when every hide rule is off", () => {
 });
 
 test("keeps replacement patterns and quotes in a selector intact", () => {
-  const selector = `a[href$='$&"\\']`;
+  const selector = `a[href$='$&,"hosts":\\']`;
   expect(buildScript([{ targets: [selector] }])).toContain(JSON.stringify(selector));
 });
 
