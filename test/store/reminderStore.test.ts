@@ -125,26 +125,25 @@ describe("syncing", () => {
     expect(app.reminders.state.getState().hasScheduleFailed).toBe(false);
   });
 
-  test("edits at any point of a sync leave the schedule equal to the records", () => {
+  test("the last edit is the one scheduled, at whatever point of a sync it is made", () => {
     const edits = fc.record({
       id: fc.constantFrom(reminder.id, buildReminder().id),
       kind: fc.constantFrom("save", "save", "disable", "delete"),
       microtaskCount: fc.nat(25),
     });
     const property = fc.asyncProperty(fc.array(edits, { minLength: 2 }), async (sequence) => {
-      const { reminders, notifier, getRecords } = await launchApp();
+      const { reminders, notifier } = await launchApp();
+      const expected = new Map();
       for (const [index, { id, kind, microtaskCount }] of sequence.entries()) {
+        const title = `Edit ${index}`;
         if (kind === "delete") reminders.deleteReminder(id);
-        else
-          reminders.saveReminder({ ...reminder, id, title: `${index}`, enabled: kind === "save" });
+        else reminders.saveReminder({ ...reminder, id, title, enabled: kind === "save" });
+        if (kind === "save") expected.set(id, expect.objectContaining({ title }));
+        else expected.delete(id);
         for (let count = 0; count < microtaskCount; count += 1) await Promise.resolve();
       }
       await flushPromises();
-      const getTitles = (items) => items.map(({ title }) => title).sort();
-      const enabledReminders = Object.values(getRecords().reminders).filter(
-        ({ enabled }) => enabled,
-      );
-      expect(getTitles([...notifier.scheduled.values()])).toEqual(getTitles(enabledReminders));
+      expect(notifier.scheduled).toEqual(expected);
     });
     return fc.assert(property);
   });
