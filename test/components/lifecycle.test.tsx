@@ -154,18 +154,15 @@ describe("a reminder tap", () => {
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Reply to comments");
   });
 
-  test.failing(
-    'that precedes "active" does not revive a session after a long absence',
-    async () => {
-      const services = await launchApp();
-      await startSession(services);
-      await setAppState("background");
-      await advanceTime(11 * MINUTE_MS);
-      await tapReminder(services);
-      await setAppState("active");
-      expect(getRouteNames()).toEqual(["Tabs", "PurposeSheet"]);
-    },
-  );
+  test("in the background does not hide a long absence", async () => {
+    const services = await launchApp();
+    await startSession(services);
+    await setAppState("background");
+    await advanceTime(11 * MINUTE_MS);
+    await tapReminder(services);
+    await setAppState("active");
+    expect(getRouteNames()).toEqual(["Tabs", "PurposeSheet"]);
+  });
 
   // Android draws a Modal above every screen, and iOS dismisses it without telling React.
   test.failing("hides an open dialog", async () => {
