@@ -1,11 +1,5 @@
 // Hermes has no Intl.PluralRules.
-import "@formatjs/intl-pluralrules/polyfill-force.js";
-import "@formatjs/intl-pluralrules/locale-data/en.js";
-import "@formatjs/intl-pluralrules/locale-data/de.js";
-import "@formatjs/intl-pluralrules/locale-data/es.js";
-import "@formatjs/intl-pluralrules/locale-data/ja.js";
-import "@formatjs/intl-pluralrules/locale-data/ko.js";
-import "@formatjs/intl-pluralrules/locale-data/zh.js";
+import "intl-pluralrules";
 
 import { i18n, type Messages } from "@lingui/core";
 import { getCalendars, getLocales } from "expo-localization";
