@@ -86,7 +86,8 @@ export const youtube: Platform = {
         "ytm-shorts-lockup-view-model",
         "grid-shelf-view-model:has(ytm-shorts-lockup-view-model)",
         "ytm-rich-section-renderer:has(ytm-shorts-lockup-view-model)",
-        'ytm-video-with-context-renderer:has(a[href^="/shorts/"])',
+        // A normal video stays even if its description links to a Short.
+        'ytm-video-with-context-renderer:has([href^="/shorts/"]):not(:has([href^="/watch"]))',
       ],
     },
     {

@@ -13,6 +13,7 @@ export const youtube = {
     <ytm-rich-section-renderer data-hide="shorts-shelves">Title<ytm-shorts-lockup-view-model /></ytm-rich-section-renderer>
     <ytm-video-with-context-renderer data-hide="shorts-shelves"><a href="/shorts/a">Short</a></ytm-video-with-context-renderer>
     <ytm-video-with-context-renderer data-keep><a href="/watch?v=a">Video</a><a href="/@shortsfan">By</a></ytm-video-with-context-renderer>
+    <ytm-video-with-context-renderer data-keep><a href="/watch?v=b">Video</a><a href="/shorts/b">Teaser</a></ytm-video-with-context-renderer>
     <ytm-promoted-sparkles-web-renderer data-hide="ads">Ad</ytm-promoted-sparkles-web-renderer>
     <ad-slot-renderer data-hide="ads">Ad</ad-slot-renderer>`,
   "https://m.youtube.com/watch?v=a": `
