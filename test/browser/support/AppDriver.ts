@@ -136,6 +136,13 @@ export class AppDriver {
     await expect(this.page.getByTestId("session-cover")).toBeHidden();
   }
 
+  /** Signs in through the site's own link, on a site that then returns to the same page. */
+  async signIn(pageKind) {
+    await this.tapSiteElement("sign-in-link");
+    await this.submitSignIn();
+    await this.expectSitePage(pageKind);
+  }
+
   async submitSignIn() {
     await this.expectSitePage("sign-in");
     await this.site.locator("[name=username]").fill(TEST_LOGIN.username);

@@ -77,7 +77,7 @@ export const SCREEN_TOURS = {
     });
     await inspect("home");
     await app.tapButton("YouTube");
-    await app.getField(t("What are you looking for?")).fill("sourdough starter");
+    await app.getField(t("What are you looking for?")).fill("sourdough");
     await inspect("sheet");
     await app.pressBack();
     await app.choosePurpose("Reddit", getPurposeName(t, "Timed browsing"));
@@ -104,7 +104,7 @@ export const SCREEN_TOURS = {
     }
     await app.launch({ device: { isOffline: true } });
     await app.tapButton("YouTube");
-    await app.getField(t("What are you looking for?")).fill("sourdough starter");
+    await app.getField(t("What are you looking for?")).fill("sourdough");
     await app.page.keyboard.press("Enter");
     await expect(app.getControl("button", t("Retry"))).toBeVisible();
     await inspect("session-error");
