@@ -55,6 +55,8 @@ export function createBlockingStore(context: StoreContext, sessions: SessionStor
       else await blocker.pause(tokens, action.resumeAt);
     } catch {
       reportFailure();
+      // No timer of ours runs in the background, so a pause with no scheduled end stops here.
+      if (action.type === "pause" && !isForeground) await resumeBlocking();
     }
   }
 

@@ -101,6 +101,12 @@ export function createReminderStore({ clock, notifier, records, time }: StoreCon
     return saveReminder({ ...reminder, enabled, date });
   }
 
+  /** Alarms that are already set stay inexact, so the return to the app reschedules them all. */
+  function openExactAlarmSettings() {
+    syncedContext = undefined;
+    return notifier.openExactAlarmSettings?.();
+  }
+
   function deleteReminder(id: string) {
     records.removeItem("reminders", id);
     void syncNotifications();
@@ -116,6 +122,7 @@ export function createReminderStore({ clock, notifier, records, time }: StoreCon
     setReminderEnabled,
     deleteReminder,
     requestPermission,
+    openExactAlarmSettings,
     syncNotifications,
   };
 }

@@ -67,6 +67,11 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
     await runTour(app, createTranslator("en"), async (name) => {
       for (const colorScheme of ["dark", "light"]) {
         await page.emulateMedia({ colorScheme });
+        // Scripts hear of the change in the next frame, and redraw in the one after it.
+        await page.evaluate(
+          () =>
+            new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+        );
         expect.soft(await findAxeFaults(page), `${name}, ${colorScheme}`).toEqual([]);
       }
       expect.soft(await findSmallTargets(page), name).toEqual([]);

@@ -18,7 +18,7 @@ test("a new query from the top bar keeps the countdown", async ({ app, page }) =
   await app.startSearch("Reddit");
   await app.skipMinutes(4);
 
-  await app.tapButton("sourdough. New search");
+  await app.tapRow("sourdough");
   await app.submitQuery("r/breadclub");
 
   await app.expectSitePage("community");

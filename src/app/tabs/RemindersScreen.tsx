@@ -24,7 +24,6 @@ export function RemindersScreen() {
   );
   const [error, setError] = useState<ReminderError>();
   const errorMessage = getReminderErrorMessage(error);
-  const { openExactAlarmSettings } = services.notifier;
 
   return (
     <ListScreen
@@ -57,12 +56,12 @@ export function RemindersScreen() {
         </>
       }
       footer={
-        openExactAlarmSettings && (
+        services.notifier.openExactAlarmSettings && (
           <LinkRow
             icon={CalendarClockIcon}
             title={t`Reminders arriving late?`}
             note={t`Allow Errand to set alarms and reminders`}
-            onPress={openExactAlarmSettings}
+            onPress={reminders.openExactAlarmSettings}
           />
         )
       }

@@ -53,7 +53,7 @@ export function SessionBar({ platform, route }: SessionProps) {
         <IconButton icon={ChevronLeftIcon} label={t`Previous page`} onPress={webSession.goBack} />
         {hasDestinationField(route.id) && isActive ? (
           <Touchable
-            aria-label={t`${title}. New search`}
+            accessibilityHint={t`New search`}
             className="mr-3 flex-1 flex-row items-center gap-2 rounded-lg bg-fill px-3"
             onPress={() => webSession.setDialog("query")}
           >

@@ -56,7 +56,7 @@ function applyGuardReady(page: PageState, url: string, documentId: string): Page
   return completeRestore(page, {
     ...page,
     guard,
-    // iOS reports a document's URL only when it has loaded, but it did report this request.
+    // This message can precede the view's URL event, but the view did report this request.
     currentUrl: url === page.pendingUrl ? url : page.currentUrl,
     pendingUrl: undefined,
     guardBlock: undefined,

@@ -20,7 +20,7 @@ interface SuspensionContext {
 
 /** Keeps the page silent whenever the user cannot see it. */
 export function watchPageSuspension({ state, sessions, time, sendCommand }: SuspensionContext) {
-  let suspendedDocumentId: string | undefined;
+  let commandedDocumentId: string | undefined;
   let isAcknowledged = false;
   let discardTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -42,13 +42,12 @@ export function watchPageSuspension({ state, sessions, time, sendCommand }: Susp
     const hasOverlay = Boolean(dialog ?? (page && (page.hasFailed || getNoticeVerdict(page))));
     const shouldSuspend = isExpired || hasOverlay || !isVisible;
 
-    // A document that loaded during the suspension has not had the command yet.
-    if (shouldSuspend && (!isSuspended || page?.guard?.documentId !== suspendedDocumentId)) {
-      suspendedDocumentId = page?.guard?.documentId;
+    // Each document keeps its own state, also while it is in the back-forward cache.
+    if (shouldSuspend !== isSuspended || page?.guard?.documentId !== commandedDocumentId) {
+      commandedDocumentId = page?.guard?.documentId;
       isAcknowledged = false;
-      sendCommand({ type: "suspend" });
+      sendCommand({ type: shouldSuspend ? "suspend" : "resume" });
     }
-    if (!shouldSuspend && isSuspended) sendCommand({ type: "resume" });
     updateDiscardTimer(isExpired);
 
     if (page && isViewDiscarded && !isExpired) {
