@@ -4,6 +4,7 @@ import {
   getRouteNames,
   launchApp,
   openScreen,
+  pressSystemBack,
   startSession,
 } from "./support/appDriver";
 import {
@@ -18,7 +19,6 @@ import {
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { navigationRef } from "@/app/navigation/navigationRef";
 import { Countdown, CountdownMeter } from "@/components/session/Countdown";
 import { MINUTE_MS, SECOND_MS } from "@/constants/time";
 import { parseKey } from "@/store/storage/format";
@@ -90,7 +90,7 @@ describe("the countdown", () => {
 describe("the session screen", () => {
   test("answers the system's Back with the End dialog", async () => {
     await startSession(await launchApp());
-    act(() => navigationRef.goBack());
+    await pressSystemBack();
     expect(screen.getByText("End this session?")).toBeOnTheScreen();
   });
 
@@ -168,7 +168,7 @@ describe("a reminder tap", () => {
   test.failing("hides an open dialog", async () => {
     const services = await launchApp();
     await startSession(services);
-    act(() => navigationRef.goBack());
+    await pressSystemBack();
     await tapReminder(services);
     expect(screen.queryByText("End this session?", { includeHiddenElements: true })).toBeNull();
   });

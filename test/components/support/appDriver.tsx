@@ -53,6 +53,11 @@ export async function openScreen(name, params) {
   await flushUpdates();
 }
 
+export async function pressSystemBack() {
+  act(() => navigationRef.goBack());
+  await flushUpdates();
+}
+
 export const getRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
 
 export async function fillSearchForm() {
