@@ -157,12 +157,8 @@ describe("plurals with no built-in Intl.PluralRules or Intl.Locale", () => {
     expect(selectCategories(language, [1, 2])).toEqual(["one", "other"]);
   });
 
-  test.each(["ja", "ko"])("%s has one form", (language) => {
+  test.each(["ja", "ko", "zh-Hans"])("%s has one form", (language) => {
     expect(selectCategories(language, [1, 2])).toEqual(["other", "other"]);
-  });
-
-  test.failing("zh-Hans, whose tag is not in the polyfill's data, has one form", () => {
-    expect(selectCategories("zh-Hans", [1, 2])).toEqual(["other", "other"]);
   });
 });
 
