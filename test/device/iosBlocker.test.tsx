@@ -1,6 +1,5 @@
 import { i18n } from "@lingui/core";
-import "@formatjs/intl-pluralrules/polyfill-force.js";
-import "@formatjs/intl-pluralrules/locale-data/en.js";
+import "intl-pluralrules";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { EventEmitter } from "expo";
 import {

@@ -138,3 +138,11 @@ describe("the pause", () => {
     expect(blocker.blockedTokens).toEqual(ENABLED_TOKENS);
   });
 });
+
+test("a pause whose end cannot be scheduled on leaving the app blocks again", async () => {
+  const app = await launchBlocking();
+  await app.blocking.pauseBlocking();
+  app.blocker.pause.mockRejectedValue(new Error("Scheduling failed."));
+  await app.setForeground(false);
+  expect(app.blocker.blockedTokens).toEqual(ENABLED_TOKENS);
+});

@@ -148,3 +148,11 @@ describe("syncing", () => {
     return fc.assert(property);
   });
 });
+
+test("returning from the exact alarm settings reschedules every reminder", async () => {
+  const app = await launchWithReminder();
+  app.notifier.schedule.mockClear();
+  await app.reminders.openExactAlarmSettings();
+  await app.suspendApp();
+  expect(app.notifier.schedule).toHaveBeenCalledTimes(1);
+});
