@@ -1,6 +1,14 @@
+import path from "node:path";
+
 import { defineConfig } from "@playwright/test";
 
 import { findChromium, LOOPBACK_ONLY_ARGS } from "./dev/chromium";
+
+export const BUILD_PROJECT = {
+  name: "build",
+  testDir: path.join(__dirname, "test/browser"),
+  testMatch: "build.setup.ts",
+};
 
 export default defineConfig({
   fullyParallel: true,
@@ -16,7 +24,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: LOOPBACK_ONLY_ARGS },
   },
   projects: [
-    { name: "build", testDir: "test/browser", testMatch: "build.setup.ts" },
+    BUILD_PROJECT,
     { name: "app", testDir: "test/browser", dependencies: ["build"] },
     { name: "guard", testDir: "test/guard" },
     { name: "hide-rules", testDir: "test/hideRules" },

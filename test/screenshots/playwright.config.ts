@@ -1,11 +1,11 @@
 import { defineConfig } from "@playwright/test";
 
-import baseConfig from "../../playwright.config";
+import baseConfig, { BUILD_PROJECT } from "../../playwright.config";
 
 export default defineConfig({
   ...baseConfig,
   projects: [
-    { name: "build", testDir: "../browser", testMatch: "build.setup.ts" },
+    BUILD_PROJECT,
     { name: "screenshots", dependencies: ["build"], use: { deviceScaleFactor: 2 } },
   ],
 });
