@@ -36,5 +36,16 @@ module.exports = defineConfig([
   expoConfig,
   { rules: { "import/no-restricted-paths": ["error", { zones }] } },
   { files: ["{src,device}/**/*.{ts,tsx}"], ...lingui.configs["flat/recommended"] },
+  {
+    // Text goes through Lingui, and a bare string outside <Text> is an error on a phone only.
+    files: ["{src,device}/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        "JSXText[value=/\\S/]",
+        "JSXElement > JSXExpressionContainer > Literal",
+      ],
+    },
+  },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { useApp } from "./useApp";
 
@@ -11,7 +12,9 @@ export function useTimeZoneSync() {
   useEffect(
     () =>
       time.state.subscribe(async ({ isForeground }) => {
-        const isIdle = isForeground && (await records.flushWrites()) && navigation.isFocused();
+        const isSaved = isForeground && (await records.flushWrites());
+        // A visible keyboard means that a dialog on this screen holds typed text.
+        const isIdle = isSaved && navigation.isFocused() && !KeyboardController.isVisible();
         if (isIdle) await services.clock.syncTimeZone?.();
       }),
     [navigation, records, services, time],

@@ -4,7 +4,7 @@ export const BLOCK_PAUSE_MS = 15 * MINUTE_MS;
 /** Shorter than the pause, so that the block cannot return in the middle of a long session. */
 const SESSION_RENEWAL_MS = 10 * MINUTE_MS;
 
-export type BlockAction =
+type BlockAction =
   { type: "clear" } | { type: "apply" } | { type: "pause"; resumeAt: number; reviewAt: number };
 
 interface BlockConditions {

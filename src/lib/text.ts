@@ -9,7 +9,7 @@ const MAX_UNITS_PER_GRAPHEME = 20;
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\u115f\u1160\u3164\uffa0\u2800\ufe00-\ufe0f]/u;
 const PREVIEW_UNIT_COUNT = 400;
 
-export type TextError = "blank" | "too-long";
+type TextError = "blank" | "too-long";
 
 /** `length` counts characters as the user sees them. */
 export function checkText(text: string, maxLength: number): { length: number; error?: TextError } {

@@ -165,7 +165,7 @@ describe("a reminder tap", () => {
   });
 
   // Android draws a Modal above every screen, and iOS dismisses it without telling React.
-  test.failing("hides an open dialog", async () => {
+  test("hides an open dialog", async () => {
     const services = await launchApp();
     await startSession(services);
     await pressSystemBack();
@@ -174,7 +174,7 @@ describe("a reminder tap", () => {
   });
 
   // After a modal, native-stack defaults to "modal", which is a page sheet on iOS.
-  test.failing("over an editor leads to a full-screen session", async () => {
+  test("over an editor leads to a full-screen session", async () => {
     const services = await launchApp();
     await openScreen("ReminderEditor");
     await tapReminder(services);

@@ -85,7 +85,7 @@ describe("mounting with no console error or warning", () => {
   });
 
   // React Native's renderer logs an error for this, but the test renderer does not.
-  test.failing("no view has a string outside a Text", async () => {
+  test("no view has a string outside a Text", async () => {
     await launchApp();
     await fillSearchForm();
     const children = findHostNodes("View").flatMap((view) => view.children);
@@ -139,7 +139,7 @@ describe("native styles", () => {
 });
 
 // Unlike View and Pressable, Switch does not translate `aria-label` for its native view.
-test.failing("a native switch has an accessibility label", async () => {
+test("a native switch has an accessibility label", async () => {
   await launchApp();
   await openScreen("Settings");
   expect(findHostNodes("RCTSwitch")[0].props.accessibilityLabel).toBe("YouTube ads filter");

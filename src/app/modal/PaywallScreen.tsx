@@ -31,14 +31,14 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
       {route.params?.hasLapsed && (
         <Banner message={t`Pro is no longer active, so that session has ended.`} />
       )}
-      <View className="items-center gap-3">
-        <Logo size={64} />
+      <View className="flex-row items-center gap-4">
+        <Logo size={56} />
         <Text
           role="heading"
           aria-level={2}
           size="xl"
           weight="bold"
-          className="text-center"
+          className="flex-1"
         >{t`Stay in touch, still without the feed`}</Text>
       </View>
       <ProBenefits />

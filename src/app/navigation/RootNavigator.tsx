@@ -31,6 +31,24 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 const RESUMED_SESSION_STATE = { routes: [{ name: "Tabs" }, { name: "Session" }] };
 
+const MODAL_SCREEN_NAMES = [
+  "PurposeSheet",
+  "Paywall",
+  "Legal",
+  "DraftEditor",
+  "ReminderEditor",
+  "RoutineEditor",
+];
+
+/** Above a modal, iOS would default to a page sheet, and would push a card out of sight. */
+function getSessionPresentation(routes: { name: string }[]) {
+  const sessionIndex = routes.findIndex(({ name }) => name === "Session");
+  const hasModalBelow = routes.some(
+    ({ name }, index) => index < sessionIndex && MODAL_SCREEN_NAMES.includes(name),
+  );
+  return hasModalBelow ? "fullScreenModal" : "card";
+}
+
 export function RootNavigator() {
   const { services, sessions, time } = useApp();
   const isOnboarded = useRecords((records) => records.settings.onboarded);
@@ -72,7 +90,10 @@ export function RootNavigator() {
             <Stack.Screen
               name="Session"
               component={SessionScreen}
-              options={{ gestureEnabled: false }}
+              options={({ navigation }) => ({
+                gestureEnabled: false,
+                presentation: getSessionPresentation(navigation.getState().routes),
+              })}
             />
             <Stack.Screen name="Platforms" component={PlatformsScreen} />
             <Stack.Screen name="Profiles" component={ProfilesScreen} />

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { Modal, View } from "react-native";
@@ -18,6 +19,7 @@ export interface AppPickerProps {
 /** For systems that have no app picker of their own. */
 export function AppPicker({ apps, onDone }: AppPickerProps) {
   const { t } = useLingui();
+  const isFocused = useIsFocused();
   const [query, setQuery] = useState("");
   const [chosenApps, setChosenApps] = useState<PickedApp[]>([]);
   const foldedQuery = foldText(query);
@@ -25,6 +27,7 @@ export function AppPicker({ apps, onDone }: AppPickerProps) {
 
   return (
     <Modal
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t`Choose apps`}

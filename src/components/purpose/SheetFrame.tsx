@@ -35,6 +35,7 @@ export function SheetFrame({ platform, title, action, children }: SheetFrameProp
       <KeyboardInset>
         <Pressable
           aria-hidden
+          accessible={false}
           tabIndex={-1}
           className="grow"
           style={{ minHeight: top + 8 }}

@@ -59,7 +59,7 @@ export function Button({
         >
           {label}
         </Text>
-      </View>{" "}
+      </View>
     </Touchable>
   );
 }

@@ -1,6 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
+import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
 import { Modal, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button, type ButtonProps } from "./Button";
 import { FadeIn } from "./FadeIn";
@@ -18,9 +20,12 @@ interface DialogProps extends PropsWithChildren {
 /** Shown for as long as it is mounted. */
 export function Dialog({ title, message, actions, cancelLabel, onCancel, children }: DialogProps) {
   const { t } = useLingui();
+  const { top, bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     // Not animated natively: iOS cannot present a screen while a modal is still fading out.
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -29,7 +34,10 @@ export function Dialog({ title, message, actions, cancelLabel, onCancel, childre
     >
       <View className="flex-1 bg-scrim">
         <KeyboardInset>
-          <View className="flex-1 justify-center px-4 py-12">
+          <View
+            className="flex-1 justify-center p-4"
+            style={{ marginTop: top, marginBottom: bottom }}
+          >
             <FadeIn>
               <View className="w-full max-w-80 shrink self-center rounded-2xl bg-card">
                 <ScrollView

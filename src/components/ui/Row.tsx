@@ -134,6 +134,7 @@ export function SwitchRow({ value, onChange, onPress, trailing, ...row }: Switch
       ) : (
         <Pressable
           aria-hidden
+          accessible={false}
           tabIndex={-1}
           className="flex-1 active:opacity-70"
           onPress={() => onChange(!value)}
@@ -143,7 +144,7 @@ export function SwitchRow({ value, onChange, onPress, trailing, ...row }: Switch
       )}
       {trailing}
       <Switch
-        aria-label={row.title}
+        accessibilityLabel={row.title}
         accessibilityHint={row.note}
         hitSlop={12}
         trackColor={{ false: colors.edge, true: colors.primary }}

@@ -12,7 +12,7 @@ import {
   type PageState,
 } from "./pageState";
 
-export type PageEvent =
+type PageEvent =
   Exclude<SurfaceEvent, { type: "message" }> | Exclude<GuardMessage, { type: "suspended" }>;
 
 /** The view's URL events can lag behind the guard's messages by a few history calls. */
