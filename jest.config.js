@@ -9,7 +9,6 @@ const untranspiledPackages = [
   "nativewind",
   "lucide-react-native",
   "@shopify/flash-list",
-  "@formatjs",
 ];
 
 const sourceAlias = { "^@/(.*)$": "<rootDir>/src/$1" };

@@ -1,6 +1,5 @@
 const { formatter } = require("@lingui/format-po");
 
-/** @type {import("@lingui/conf").LinguiConfig} */
 module.exports = {
   rootDir: __dirname,
   locales: ["en", "es", "de", "ja", "ko", "zh-Hans"],

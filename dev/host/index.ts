@@ -23,7 +23,7 @@ interface HostOptions {
   handleRequest: RequestHandler | "live";
 }
 
-export interface Host {
+interface Host {
   /** The port on 127.0.0.1. */
   port: number;
   /** The page of the newest open view. */
