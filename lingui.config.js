@@ -11,5 +11,7 @@ module.exports = {
       exclude: ["**/*.d.ts"],
     },
   ],
+  // The default order is unstable for messages with explicit ids.
+  orderBy: "messageId",
   format: formatter({ lineNumbers: false }),
 };

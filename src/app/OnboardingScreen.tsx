@@ -53,7 +53,7 @@ function useSteps(): Step[] {
       form: <PlatformChecklist />,
     },
     {
-      title: t`Block the native apps?`,
+      title: t`Block the official apps?`,
       message: t`This is optional and free. It keeps habit from opening a feed. You can also set it up later in Limits.`,
       form: <BlockingSection />,
     },

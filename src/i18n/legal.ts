@@ -29,7 +29,7 @@ export const LEGAL_DOCUMENTS = {
     sections: [
       {
         heading: msg`Using Errand`,
-        body: msg`You may use Errand on your own devices under your app store's standard licence terms. You remain responsible for following the terms of each platform you open.`,
+        body: msg`You may use Errand on your own devices under your app store's standard license terms. You remain responsible for following the terms of each platform you open.`,
       },
       { heading: msg`Independence`, body: INDEPENDENCE_NOTE },
       {

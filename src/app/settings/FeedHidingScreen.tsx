@@ -35,7 +35,7 @@ export function FeedHidingScreen() {
   return (
     <GroupedScreen header={<BackHeader title={t`Feed hiding`} />}>
       <Banner
-        message={t`These switches hide the tabs and shelves that lead to feeds. The feeds themselves always stay blocked.`}
+        message={t`These switches hide the tabs and suggestions that lead to feeds. The feeds themselves always stay blocked.`}
       />
       <Group title={t`Customize`} badge={<ProBadge />}>
         {[...enabledFirst].map((platform) => (

@@ -29,7 +29,7 @@ export function ProfilesScreen({ route }: ScreenProps<"Profiles">) {
           note={
             canIsolate
               ? t`Each profile keeps its own login`
-              : t`This phone's web view can't keep two logins apart`
+              : t`This phone can't keep two logins apart`
           }
           disabled={!canIsolate}
           onPress={() => setIsAdding(true)}

@@ -40,7 +40,7 @@ export function RemindersScreen() {
       emptyState={{
         icon: BellIcon,
         title: t`No reminders yet`,
-        message: t`Decide when to check in, so that you needn't look in between.`,
+        message: t`Decide when to check in, so you don't have to keep looking.`,
       }}
       banner={
         <>

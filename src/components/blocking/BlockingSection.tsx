@@ -128,7 +128,7 @@ export function BlockingSection() {
       {hasFailed && (
         <Banner
           isError
-          message={t`Blocking didn't take effect. Retry, or remove your apps and choose them again.`}
+          message={t`Blocking didn't take effect. Retry, or clear this list and choose the apps again.`}
           action={{ label: t`Retry`, onPress: blocking.refreshPermission }}
         />
       )}

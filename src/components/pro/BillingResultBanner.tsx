@@ -10,7 +10,7 @@ export function BillingResultBanner({ result }: { result: BillingResult | undefi
     pending: t`Your purchase is pending. Pro unlocks once the store approves it.`,
     unconfirmed: t`The store hasn't confirmed your purchase yet. Try Restore purchases in a moment.`,
     failed: t`The purchase didn't go through.`,
-    restored: t`Your purchase is restored.`,
+    restored: t`Purchase restored.`,
     "no-purchase": t`No purchase found`,
     unavailable: t`Store unavailable, try later`,
   };

@@ -14,7 +14,7 @@ export function ProBenefits() {
       />
       <Row
         icon={EyeOffIcon}
-        title={t`Your own feed hiding`}
+        title={t`Custom feed hiding`}
         note={t`Choose what is hidden on each platform`}
       />
       <Row

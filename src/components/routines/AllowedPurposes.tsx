@@ -22,7 +22,7 @@ export function AllowedPurposes({
     <Group
       title={t`Allowed purposes`}
       badge={<ProBadge />}
-      footnote={t`Only the ticked purposes are offered while this routine is on.`}
+      footnote={t`Only the checked purposes are offered while this routine is on.`}
     >
       {ROUTE_IDS.map((routeId) => (
         <ChoiceRow

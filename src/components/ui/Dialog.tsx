@@ -17,7 +17,7 @@ interface DialogProps extends PropsWithChildren {
   onCancel(): void;
 }
 
-/** Shown for as long as it is mounted. */
+/** Shown while it is mounted, except under another screen, such as a tapped reminder's sheet. */
 export function Dialog({ title, message, actions, cancelLabel, onCancel, children }: DialogProps) {
   const { t } = useLingui();
   const { top, bottom } = useSafeAreaInsets();

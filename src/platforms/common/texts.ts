@@ -1,7 +1,7 @@
 // Texts that several adapters use, declared once so that each is translated once.
 
 export const DESCRIPTIONS = {
-  search: /* i18n */ "Opens straight on the results",
+  search: /* i18n */ "Goes straight to the results",
   following: /* i18n */ "Only accounts you follow",
   saved: /* i18n */ "Posts you saved",
   topic: /* i18n */ "A topic you choose",
