@@ -2,7 +2,6 @@ import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 
 import { chromium, type Page } from "playwright-core";
-import * as v from "valibot";
 import { type RawData, type WebSocket, WebSocketServer } from "ws";
 
 import { findChromium, LOOPBACK_ONLY_ARGS } from "../chromium";
@@ -83,7 +82,7 @@ export async function startHost(options: HostOptions): Promise<Host> {
   });
 
   async function handleFirstMessage(socket: WebSocket, data: RawData) {
-    const message = v.parse(firstMessageSchema, JSON.parse(String(data)));
+    const message = firstMessageSchema.parse(JSON.parse(String(data)));
     if (message.type === "open") return serveView(socket, message, { stores, views });
     await runStoreCommand(stores, message);
     sendMessage(socket, { type: "done" });

@@ -1,57 +1,58 @@
-import * as v from "valibot";
+import * as v from "@badrap/valita";
 
 import type { SurfaceEvent } from "@/services/webSurface";
+import { defineEnum, defineInteger, uuid } from "@/types/schemas";
 
 // A socket carries one view or one store command; its first message says which.
 
 /** The key becomes a directory name, so it may contain no separator or dot. */
-const storageKey = v.pipe(v.string(), v.uuid("storageKey must be a UUID"), v.toLowerCase());
-const dimension = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(10_000));
+const storageKey = uuid.map((key) => key.toLowerCase());
+const dimension = defineInteger({ min: 1, max: 10_000 });
 const viewport = v.object({ width: dimension, height: dimension });
-const colorScheme = v.picklist(["light", "dark"]);
+const colorScheme = defineEnum(["light", "dark"]);
 const point = { x: v.number(), y: v.number() };
 
 const openCommandSchema = v.object({
   type: v.literal("open"),
-  storageKey: v.nullable(storageKey),
+  storageKey: storageKey.nullable(),
   initialUrl: v.string(),
   script: v.string(),
-  userAgent: v.optional(v.string()),
+  userAgent: v.string().optional(),
   isAndroidLike: v.boolean(),
   viewport,
   colorScheme,
 });
 
-const storeCommandSchema = v.variant("type", [
-  v.object({ type: v.literal("flushStore"), storageKey: v.nullable(storageKey) }),
-  v.object({ type: v.literal("wipeStore"), storageKey: v.nullable(storageKey) }),
+const storeCommandSchema = v.union(
+  v.object({ type: v.literal("flushStore"), storageKey: storageKey.nullable() }),
+  v.object({ type: v.literal("wipeStore"), storageKey: storageKey.nullable() }),
   v.object({ type: v.literal("removeStore"), storageKey }),
   v.object({ type: v.literal("wipeAllStores") }),
-]);
+);
 
-const inputCommandSchema = v.variant("type", [
-  v.object({ type: v.picklist(["touchStart", "touchMove"]), ...point }),
-  v.object({ type: v.picklist(["touchEnd", "touchCancel"]) }),
+const inputCommandSchema = v.union(
+  v.object({ type: defineEnum(["touchStart", "touchMove"]), ...point }),
+  v.object({ type: defineEnum(["touchEnd", "touchCancel"]) }),
   v.object({ type: v.literal("wheel"), ...point, deltaX: v.number(), deltaY: v.number() }),
   v.object({
     type: v.literal("key"),
     key: v.string(),
-    modifiers: v.array(v.picklist(["Alt", "Control", "Meta", "Shift"])),
+    modifiers: v.array(defineEnum(["Alt", "Control", "Meta", "Shift"])),
   }),
   v.object({ type: v.literal("text"), text: v.string() }),
-]);
+);
 
-const viewCommandSchema = v.variant("type", [
+const viewCommandSchema = v.union(
   inputCommandSchema,
   v.object({ type: v.literal("resize"), viewport }),
   v.object({ type: v.literal("setColorScheme"), colorScheme }),
   v.object({ type: v.literal("goBack") }),
   v.object({ type: v.literal("runScript"), script: v.string() }),
-]);
+);
 
-export const firstMessageSchema = v.variant("type", [openCommandSchema, storeCommandSchema]);
+export const firstMessageSchema = v.union(openCommandSchema, storeCommandSchema);
 
-export const viewMessageSchema = v.variant("type", [
+export const viewMessageSchema = v.union(
   viewCommandSchema,
   v.object({
     type: v.literal("decision"),
@@ -59,13 +60,13 @@ export const viewMessageSchema = v.variant("type", [
     isAllowed: v.boolean(),
     isOffline: v.boolean(),
   }),
-]);
+);
 
-export type OpenCommand = v.InferOutput<typeof openCommandSchema>;
-export type StoreCommand = v.InferOutput<typeof storeCommandSchema>;
-export type InputCommand = v.InferOutput<typeof inputCommandSchema>;
-export type ViewCommand = v.InferOutput<typeof viewCommandSchema>;
-export type ViewMessage = v.InferOutput<typeof viewMessageSchema>;
+export type OpenCommand = v.Infer<typeof openCommandSchema>;
+export type StoreCommand = v.Infer<typeof storeCommandSchema>;
+export type InputCommand = v.Infer<typeof inputCommandSchema>;
+export type ViewCommand = v.Infer<typeof viewCommandSchema>;
+export type ViewMessage = v.Infer<typeof viewMessageSchema>;
 
 /** The host's text messages. A binary message is a JPEG frame. */
 export type HostMessage =

@@ -1,5 +1,4 @@
 import type { Page } from "playwright-core";
-import * as v from "valibot";
 import type { WebSocket } from "ws";
 
 import { type AppChannel, createAppChannel, sendMessage } from "./appChannel";
@@ -100,7 +99,7 @@ export async function serveView(
   const view = openView();
   socket.on("message", (data) => {
     try {
-      const message = v.parse(viewMessageSchema, JSON.parse(String(data)));
+      const message = viewMessageSchema.parse(JSON.parse(String(data)));
       if (message.type === "decision") channel.resolveQuery(message.queryId, message);
       else enqueue(() => runCommand(message)).catch(ignoreDetachedTarget);
     } catch (error) {

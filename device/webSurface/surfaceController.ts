@@ -1,8 +1,8 @@
 import { Platform } from "react-native";
 import type { WebView, WebViewMessageEvent } from "react-native-webview";
-import * as v from "valibot";
 
 import type { WebSurfaceProps } from "@/services/webSurface";
+import { uuid } from "@/types/schemas";
 
 import { createAndroidHandlers } from "./androidHandlers";
 import { createIosHandlers } from "./iosHandlers";
@@ -11,7 +11,7 @@ import { SurfaceChannel } from "./surfaceChannel";
 import { getWebViewSettings } from "./webViewSettings";
 
 // The native views read "" as the shared store, and Android also "Default".
-const storageKeySchema = v.nullable(v.pipe(v.string(), v.uuid()));
+const storageKeySchema = uuid.nullable();
 
 /** Creates the state and the stable WebView props of one view from its initial `props`. */
 export function createSurfaceController(props: WebSurfaceProps) {
@@ -20,7 +20,7 @@ export function createSurfaceController(props: WebSurfaceProps) {
   const tracker = new NavigationTracker(channel);
   const isAndroid = Platform.OS === "android";
   const createHandlers = isAndroid ? createAndroidHandlers : createIosHandlers;
-  const isStorageKeyValid = v.is(storageKeySchema, storageKey);
+  const isStorageKeyValid = storageKeySchema.try(storageKey).ok;
   const isInitialUrlAllowed = tracker.canLoad(initialUrl);
 
   return {

@@ -1,23 +1,20 @@
 // Format 1 of the stored records; see docs/data.md. Instants are epoch milliseconds.
-import * as v from "valibot";
+import * as v from "@badrap/valita";
 
 import { DAILY_LIMIT_MINUTES, SESSION_MINUTES } from "@/constants/limits";
 import { ROUTE_IDS } from "@/constants/routes";
 
+import { defineEnum, defineInteger, defineString, uuid } from "./schemas";
+
 /** The range of `Date`. Formatting an instant beyond it throws. */
 const MAX_DATE_MS = 8.64e15;
 
-function defineInteger({ min, max }: { min: number; max: number }) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-}
-
-const uuid = v.pipe(v.string(), v.uuid());
-const instant = v.pipe(v.number(), v.minValue(-MAX_DATE_MS), v.maxValue(MAX_DATE_MS));
-const duration = v.pipe(v.number(), v.minValue(0));
-const localDate = v.pipe(v.string(), v.isoDate());
-const localTime = v.pipe(v.string(), v.isoTime());
+const instant = v.number().assert((value) => Math.abs(value) <= MAX_DATE_MS);
+const duration = v.number().assert((value) => value >= 0);
+const localDate = defineString(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
+const localTime = defineString(/^([01]\d|2[0-3]):[0-5]\d$/);
 const weekdays = v.array(defineInteger({ min: 0, max: 6 }));
-const routeId = v.picklist(ROUTE_IDS);
+const routeId = defineEnum(ROUTE_IDS);
 
 const session = v.object({
   id: uuid,
@@ -26,14 +23,14 @@ const session = v.object({
   routeId,
   plannedMin: defineInteger(SESSION_MINUTES),
   startedAt: instant,
-  endedAt: v.nullable(instant),
+  endedAt: instant.nullable(),
   extended: v.boolean(),
-  state: v.picklist(["active", "expired", "ended"]),
+  state: defineEnum(["active", "expired", "ended"]),
   extensionMin: duration,
   activeMs: duration,
   lastSeenAt: instant,
   /** The `activeMs` at which a routine that started mid-session expires it. */
-  routineDeadlineMs: v.nullable(duration),
+  routineDeadlineMs: duration.nullable(),
 });
 
 const dailyUsage = v.object({ date: localDate, focusedMin: duration, focusedMs: duration });
@@ -50,19 +47,19 @@ export const SINGLETON_SCHEMAS = {
   }),
   entitlement: v.object({
     isPro: v.boolean(),
-    productId: v.nullable(v.string()),
-    expiresAt: v.nullable(instant),
+    productId: v.string().nullable(),
+    expiresAt: instant.nullable(),
     lastCheckedAt: instant,
   }),
   /** Holds the day totals that the session changed, so that one write saves both. */
-  openSession: v.nullable(v.object({ ...session.entries, usage: v.array(dailyUsage) })),
+  openSession: session.extend({ usage: v.array(dailyUsage) }).nullable(),
   siteStores: v.object({
     /** Fixed by the first session, so that a web engine update does not strand the logins. */
-    mode: v.nullable(v.picklist(["isolated", "shared"])),
+    mode: defineEnum(["isolated", "shared"]).nullable(),
     /** Storage keys to remove at the next launch. */
     retiredKeys: v.array(uuid),
   }),
-  blockPause: v.nullable(v.object({ resumeAt: instant })),
+  blockPause: v.object({ resumeAt: instant }).nullable(),
 };
 
 export const COLLECTION_SCHEMAS = {
@@ -72,7 +69,7 @@ export const COLLECTION_SCHEMAS = {
     hideFeeds: v.boolean(),
     /** The ids of the hide rules in force. Empty means all of them. */
     customHidden: v.array(v.string()),
-    lastProfileId: v.nullable(uuid),
+    lastProfileId: uuid.nullable(),
   }),
   profiles: v.object({
     id: uuid,
@@ -81,13 +78,13 @@ export const COLLECTION_SCHEMAS = {
     storageKey: uuid,
     createdAt: instant,
     /** Which of a platform's separate domains the account lives on. */
-    domain: v.nullable(v.string()),
+    domain: v.string().nullable(),
   }),
   usage: dailyUsage,
   routines: v.object({
     id: uuid,
     name: v.string(),
-    type: v.picklist(["focus", "sleep"]),
+    type: defineEnum(["focus", "sleep"]),
     days: weekdays,
     start: localTime,
     end: localTime,
@@ -113,8 +110,8 @@ export const COLLECTION_SCHEMAS = {
     platformId: v.string(),
     time: localTime,
     repeatDays: weekdays,
-    date: v.nullable(localDate),
-    draftId: v.nullable(uuid),
+    date: localDate.nullable(),
+    draftId: uuid.nullable(),
     /** Empty while nothing is scheduled. */
     notificationId: v.string(),
     enabled: v.boolean(),
@@ -123,19 +120,19 @@ export const COLLECTION_SCHEMAS = {
 
 export type SingletonName = keyof typeof SINGLETON_SCHEMAS;
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
-export type CollectionItem<Name extends CollectionName> = v.InferOutput<
+export type CollectionItem<Name extends CollectionName> = v.Infer<
   (typeof COLLECTION_SCHEMAS)[Name]
 >;
 
 export type Singletons = {
-  [Name in SingletonName]: v.InferOutput<(typeof SINGLETON_SCHEMAS)[Name]>;
+  [Name in SingletonName]: v.Infer<(typeof SINGLETON_SCHEMAS)[Name]>;
 };
 /** Each collection is keyed by `id`, or else by `date` or `platformId`. */
 export type Records = Singletons & {
   [Name in CollectionName]: Record<string, CollectionItem<Name>>;
 };
 
-export type Session = v.InferOutput<typeof session>;
+export type Session = v.Infer<typeof session>;
 export type Settings = Singletons["settings"];
 export type Entitlement = Singletons["entitlement"];
 export type PlatformPref = CollectionItem<"platformPrefs">;

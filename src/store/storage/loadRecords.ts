@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import * as v from "valibot";
+import * as v from "@badrap/valita";
 
 import { DAY_MS } from "@/constants/time";
 import { findPlatform } from "@/platforms";
@@ -10,19 +10,18 @@ import {
   type CollectionName,
   type Records,
 } from "@/types/records";
+import { jsonText } from "@/types/schemas";
 
 import { createDefaultRecords, FORMAT_VERSION, getItemId, parseKey } from "./format";
 
 const SESSION_RETENTION_MS = 90 * DAY_MS;
 
-const schemasByGroup = new Map<string, v.GenericSchema<unknown, object | null>>(
+const schemasByGroup = new Map<string, v.Type<object | null>>(
   Object.entries({ ...SINGLETON_SCHEMAS, ...COLLECTION_SCHEMAS }),
 );
 
-const envelopeSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ version: v.number(), data: v.optional(v.unknown()) }),
+const envelopeSchema = jsonText.chain(
+  v.object({ version: v.number(), data: v.unknown().optional() }),
 );
 
 export class NewerFormatError extends Error {}
@@ -40,15 +39,16 @@ function isCollectionName(group: string): group is CollectionName {
 
 /** Undefined if `value` is damaged. */
 function parseRecord(group: string, id: string, value: string): object | undefined {
-  const envelope = v.safeParse(envelopeSchema, value);
+  const envelope = envelopeSchema.try(value, { mode: "strip" });
   const schema = schemasByGroup.get(group);
-  if (!envelope.success || !schema) return undefined;
-  const { version, data } = envelope.output;
+  if (!envelope.ok || !schema) return undefined;
+  const { version, data } = envelope.value;
   if (version > FORMAT_VERSION) {
     throw new NewerFormatError(`"${group}" has format ${version}; expected ${FORMAT_VERSION}.`);
   }
-  const { success, output: record } = v.safeParse(schema, data);
-  if (!success || record === null) return undefined;
+  const result = schema.try(data, { mode: "strip" });
+  const record = result.ok ? result.value : null;
+  if (record === null) return undefined;
   // An item under another id's key could be neither edited nor deleted.
   const itemId = isCollectionName(group) ? getItemId(record as CollectionItem<typeof group>) : "";
   if (itemId !== id) return undefined;
