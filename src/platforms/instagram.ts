@@ -57,7 +57,7 @@ export const instagram: Platform = {
     "/explore/{tags,locations}/*/**",
     // The code in /share/reel/<code> is not the id of the reel that it redirects to.
     "/share/**",
-    "help.instagram.com",
+    "{help,about,privacycenter}.instagram.com",
   ],
   purposePatterns: {
     messages: ["/direct/**"],

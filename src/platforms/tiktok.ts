@@ -118,7 +118,7 @@ export const tiktok: Platform = {
         "div[class*=DivOpenTikTokButtonWrapper]",
         "div[class*=DivBottomBanner]",
         "div[class*=DivBannerInVideo]",
-        { selector: "head:has(>#tux-screen-lock)+body", effect: "unlock-scroll" },
+        { selector: "html:has(#tux-screen-lock) body", effect: "unlock-scroll" },
       ],
     },
   ],

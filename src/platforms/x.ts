@@ -64,7 +64,7 @@ export const x: Platform = {
   followedFeedPatterns: ["/search?q~filter:follows"],
   allowedPatterns: ["/intent/{post,tweet}?in_reply_to", "help.{x,twitter}.com"],
   purposePatterns: {
-    post: ["/{compose,intent}/{post,tweet}/**", "/i/foundmedia/**"],
+    post: ["/{compose,intent}/{post,tweet}/**", "/i/foundmedia/**", "/share"],
     messages: ["/{i/chat,messages}/**"],
     notifications: ["/{notifications,i/timeline}/**"],
     profile: ["/settings/profile/**"],

@@ -62,7 +62,7 @@ export const youtube: Platform = {
     "/",
     "/{index,feed,live}",
     "/{shorts,gaming,playables,podcasts}/**",
-    "/feed/{recommended,trending,explore,storefront,sfv_audio_pivot,*_destination}/**",
+    "/feed/{recommended,what_to_watch,trending,explore,storefront,sfv_audio_pivot,*_destination}/**",
     "/*/shorts",
     "/{channel,c,user,hashtag,source,feed}/*/shorts",
     // The Music, Gaming, Sports, News and Live hubs have channel URLs.
