@@ -20,7 +20,7 @@ export function useDraftEditor(draftId: string | undefined) {
   );
 
   function revertDraft() {
-    if (original) records.putItem("drafts", original);
+    if (original) drafts.putDraft(original);
     else drafts.deleteDraft(draft.id);
   }
 

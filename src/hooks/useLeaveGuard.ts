@@ -13,7 +13,6 @@ export function useLeaveGuard(hasUnsavedInput: boolean) {
 
   return {
     isConfirming: phase === "confirming",
-    askToLeave: () => setPhase("confirming"),
     keepEditing: () => setPhase("editing"),
     leaveScreen: () => setPhase("leaving"),
   };

@@ -18,10 +18,18 @@ export function createDraftStore(
 ) {
   const getRecords = records.state.getState;
 
+  /** Stores `draft` as it is, and moves its reminder along if its platform has changed. */
+  function putDraft(draft: Draft) {
+    const previous = getRecords().drafts[draft.id];
+    records.putItem("drafts", draft);
+    if (previous && previous.platformId !== draft.platformId)
+      setReminderTime(draft, getReminderTime(draft.id));
+  }
+
   function saveDraft(input: DraftInput) {
     const now = clock.getWallTime();
     const createdAt = getRecords().drafts[input.id]?.createdAt ?? now;
-    records.putItem("drafts", { ...input, createdAt, updatedAt: now });
+    putDraft({ ...input, createdAt, updatedAt: now });
   }
 
   function unlinkMissingDrafts() {
@@ -84,5 +92,5 @@ export function createDraftStore(
   // A kill between a draft's removal and the unlinking leaves a dangling link.
   unlinkMissingDrafts();
 
-  return { saveDraft, deleteDraft, getReminderTime, setReminderTime, openOfficialApp };
+  return { putDraft, saveDraft, deleteDraft, getReminderTime, setReminderTime, openOfficialApp };
 }

@@ -1,4 +1,4 @@
-import { buildBlockSelection, buildDraft } from "../support/records";
+import { buildBlockSelection, buildDraft, buildReminder } from "../support/records";
 import { expect, test } from "./support/fixtures";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
@@ -122,4 +122,31 @@ test("a draft's reminder hides its text and opens a sheet that lists it", async 
   );
   await page.getByTestId("notification").click();
   await expect(page.getByTestId("purpose-sheet")).toContainText("Secret recipe");
+});
+
+test("leaving an overlong draft by Back keeps its last valid text", async ({ app }) => {
+  await app.launch();
+  await writeDraft(app, "Still valid");
+  await app.getField("Caption").fill("a".repeat(5001));
+  await app.pressBack();
+  await app.tapButton("Discard");
+
+  await expect(app.getRow("button", "Instagram")).toContainText("Still valid");
+});
+
+test("a reminder's sheet returns to its draft's open editor", async ({ app, page }) => {
+  const draft = buildDraft();
+  await app.launch({
+    drafts: [draft],
+    reminders: [buildReminder({ time: "12:05", draftId: draft.id })],
+    device: { notificationPermission: "granted" },
+  });
+  await openDraft(app);
+  await app.getField("Caption").fill("Edited meanwhile");
+  await app.skipMinutes(5);
+  await page.getByTestId("notification").click();
+  await app.tapRow("Instagram");
+  await app.tapButton("Save");
+
+  await app.expectHeading("Drafts");
 });

@@ -80,3 +80,14 @@ describe("Open official app", () => {
     expect(links.openUrl).toHaveBeenLastCalledWith(storeUrls[PHONE_OS]);
   });
 });
+
+test("a draft's reminder follows it to another platform", async () => {
+  const linkedDraft = buildDraft();
+  const app = await launchApp({
+    records: { drafts: [linkedDraft], reminders: [buildReminder({ draftId: linkedDraft.id })] },
+  });
+  app.drafts.saveDraft({ ...linkedDraft, platformId: "threads" });
+  expect(Object.values(app.getRecords().reminders)).toMatchObject([
+    { platformId: "threads", title: "Post on Threads", time: "18:00" },
+  ]);
+});

@@ -30,13 +30,14 @@ export function DraftEditorScreen({ route }: ScreenProps<"DraftEditor">) {
   const [fireAt, setFireAt] = useState(savedFireAt);
   const [reminderError, setReminderError] = useState<ReminderError>();
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isCancelling, setIsCancelling] = useState(false);
   const isReminderChanged = fireAt !== savedFireAt;
   const guard = useLeaveGuard(error === "too-long" || isReminderChanged);
 
   function handleSave() {
     setHasSubmitted(true);
     if (error) return;
-    const saveError = drafts.setReminderTime(draft, fireAt);
+    const saveError = isReminderChanged ? drafts.setReminderTime(draft, fireAt) : undefined;
     setReminderError(saveError);
     if (saveError) return;
     playSuccessHaptic();
@@ -44,6 +45,7 @@ export function DraftEditorScreen({ route }: ScreenProps<"DraftEditor">) {
   }
 
   function handleDiscard() {
+    setIsCancelling(false);
     revertDraft();
     guard.leaveScreen();
   }
@@ -53,7 +55,11 @@ export function DraftEditorScreen({ route }: ScreenProps<"DraftEditor">) {
     guard.leaveScreen();
   }
 
-  const handleCancel = isChanged || isReminderChanged ? guard.askToLeave : guard.leaveScreen;
+  function handleCancel() {
+    if (isChanged || isReminderChanged) setIsCancelling(true);
+    else guard.leaveScreen();
+  }
+
   return (
     <Screen header={<EditorHeader title={t`Draft`} onCancel={handleCancel} onSave={handleSave} />}>
       <KeyboardInset>
@@ -92,8 +98,12 @@ export function DraftEditorScreen({ route }: ScreenProps<"DraftEditor">) {
         <DraftCounter length={length} isBlankRefused={hasSubmitted && error === "blank"} />
       </KeyboardInset>
       <BottomInset />
+      {isCancelling && (
+        <DiscardDialog onDiscard={handleDiscard} onCancel={() => setIsCancelling(false)} />
+      )}
+      {/* Unlike Cancel, the phone's Back drops only what could not be saved. */}
       {guard.isConfirming && (
-        <DiscardDialog onDiscard={handleDiscard} onCancel={guard.keepEditing} />
+        <DiscardDialog onDiscard={guard.leaveScreen} onCancel={guard.keepEditing} />
       )}
     </Screen>
   );

@@ -19,7 +19,8 @@ export function DraftRow({ draft }: { draft: Draft }) {
       detail={updatedTime}
       note={getFirstLine(draft.text)}
       noteLineCount={2}
-      onPress={() => navigation.navigate("DraftEditor", { draftId: draft.id })}
+      // Returns to this draft's editor if a reminder's sheet was opened above it.
+      onPress={() => navigation.navigate("DraftEditor", { draftId: draft.id }, { pop: true })}
     />
   );
 }
