@@ -9,6 +9,7 @@ const untranspiledPackages = [
   "nativewind",
   "lucide-react-native",
   "@shopify/flash-list",
+  "@badrap/valita",
 ];
 
 const sourceAlias = { "^@/(.*)$": "<rootDir>/src/$1" };

@@ -2,19 +2,15 @@ import { useRef, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { SESSION_MINUTES } from "@/constants/limits";
-import { resolveDestination } from "@/lib/destination";
+import { hasDestinationField, resolveDestination } from "@/lib/destination";
 import { getRouteAccess } from "@/lib/routeAccess";
 import { parseWholeNumber } from "@/lib/wholeNumber";
 import { getPlatform, PLATFORMS } from "@/platforms";
+import type { Destination } from "@/types/destination";
 import type { StackParams } from "@/types/navigation";
-import type { RouteId } from "@/types/platform";
 
 import { useApp, useNow, useRecords } from "./useApp";
 import { useProfiles } from "./useProfiles";
-
-export function hasDestinationField(routeId: RouteId): boolean {
-  return routeId === "search" || routeId === "timed";
-}
 
 /** The state of the Purpose Sheet. */
 export function usePurposeForm(params: StackParams["PurposeSheet"]) {
@@ -42,9 +38,8 @@ export function usePurposeForm(params: StackParams["PurposeSheet"]) {
   const options = platform.routes
     .map((route) => ({ route, access: getRouteAccess(route, gateRecords, now) }))
     .filter(({ access }) => access !== "routine");
-  const route = options.find(
-    (option) => option.route.id === routeId && option.access === "open",
-  )?.route;
+  const selectedOption = options.find((option) => option.route.id === routeId);
+  const route = selectedOption?.access === "open" ? selectedOption.route : undefined;
 
   const { accountProfiles, canIsolate } = useProfiles(platform.id);
   // Without isolation every profile would open the same login, so only one is offered.
@@ -64,10 +59,16 @@ export function usePurposeForm(params: StackParams["PurposeSheet"]) {
     routeId === "timed" ? parseWholeNumber(durationText, SESSION_MINUTES) : defaultSessionMin;
 
   /** Returns whether a session started. The second tap of a double tap starts none. */
-  function submitForm(): boolean {
+  function submitForm(target: Destination): boolean {
     setHasSubmitted(true);
-    if (hasStarted.current || !route || destination.kind !== "page" || !durationMin) return false;
-    const access = webSession.openSession({ platform, route, profile, durationMin, destination });
+    if (hasStarted.current || !route || target.kind !== "page" || !durationMin) return false;
+    const access = webSession.openSession({
+      platform,
+      route,
+      profile,
+      durationMin,
+      destination: target,
+    });
     hasStarted.current = access === "open";
     return hasStarted.current;
   }
@@ -76,6 +77,7 @@ export function usePurposeForm(params: StackParams["PurposeSheet"]) {
     platform,
     options,
     route,
+    isProRequired: selectedOption?.access === "pro-required",
     setRouteId,
     input,
     setInput,

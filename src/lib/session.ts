@@ -6,7 +6,10 @@ export const WARNING_MS = MINUTE_MS;
 const EXTENSION_MIN = 5;
 const MAX_ABSENCE_MS = 10 * MINUTE_MS;
 
-export type SessionPlan = Pick<Session, "platformId" | "profileId" | "routeId" | "plannedMin">;
+export type SessionPlan = Pick<
+  Session,
+  "platformId" | "profileId" | "routeId" | "plannedMin" | "hasInput"
+>;
 
 export function createSession(id: string, plan: SessionPlan, now: number): Session {
   return {

@@ -1,23 +1,29 @@
 import { createStore } from "zustand/vanilla";
 
 import { PHONE_OS } from "@/constants/os";
-import { applyProfileDomain, findProfileDomain, resolveDestination } from "@/lib/destination";
+import {
+  applyProfileDomain,
+  findProfileDomain,
+  hasDestinationField,
+  resolveDestination,
+} from "@/lib/destination";
 import { isProActive } from "@/lib/entitlement";
 import { buildGuardScript } from "@/lib/guardScript";
 import { selectFeedHideRules } from "@/lib/hidePreferences";
 import { getNoticeExit, getNoticeVerdict, isSignInUrl } from "@/lib/page/notice";
-import { createPageState, getRetryUrl, type PageState } from "@/lib/page/pageState";
+import { createPageState, getLatestUrl, getReloadUrl, type PageState } from "@/lib/page/pageState";
 import { getRouteAccess, type RouteAccess } from "@/lib/routeAccess";
 import { createUrlPolicy } from "@/lib/urlPolicy";
 import { getMinutesLeft } from "@/lib/usage";
 import { getUserAgent } from "@/lib/userAgent";
 import { getPlatform, getRoute, PLATFORMS } from "@/platforms";
+import type { PageDestination } from "@/types/destination";
 import type { Platform, Route } from "@/types/platform";
 import type { AccountProfile, Session } from "@/types/records";
 import type { UrlPolicy } from "@/types/verdict";
 
 import { createPageController } from "./page/pageController";
-import type { PageDestination, WebSessionState } from "./page/webSessionState";
+import type { WebSessionState } from "./page/webSessionState";
 import type { ProfileStore } from "./profileStore";
 import type { SessionStore } from "./sessionStore";
 import type { StoreContext } from "./storeContext";
@@ -85,7 +91,12 @@ export function createWebSessionStore(
 
   function openDestination(destination: PageDestination) {
     state.setState({ destination, dialog: undefined });
-    void loadUrl(destination.url);
+    const { page } = state.getState();
+    // A query keeps the page's history. A link gets a fresh view, or one short video pasted
+    // after another would be judged as a swipe.
+    if (page && !page.hasFailed && destination.source !== "link")
+      controller.openUrl(destination.url);
+    else void loadUrl(destination.url);
   }
 
   /** Decides again, since the time may have moved on while the sheet was open. */
@@ -99,7 +110,14 @@ export function createWebSessionStore(
     const minutesLeft = getMinutesLeft(getRecords(), clock.getWallTime());
     const plannedMin = route.id === "timed" ? Math.min(durationMin, minutesLeft) : durationMin;
     profiles.updatePlatformPref(platform.id, { lastProfileId: profileId });
-    sessions.startSession({ platformId: platform.id, routeId: route.id, profileId, plannedMin });
+    const hasInput = hasDestinationField(route.id) && destination.source !== "route";
+    sessions.startSession({
+      platformId: platform.id,
+      routeId: route.id,
+      profileId,
+      plannedMin,
+      hasInput,
+    });
     openDestination(destination);
     return access;
   }
@@ -142,7 +160,7 @@ export function createWebSessionStore(
 
   function handlePageChange(session: Session, page: PageState, previous?: PageState) {
     const platform = getPlatform(session.platformId);
-    const hasNewPath = !previous || getPath(getRetryUrl(page)) !== getPath(getRetryUrl(previous));
+    const hasNewPath = !previous || getPath(getLatestUrl(page)) !== getPath(getLatestUrl(previous));
     if (hasNewPath && getRoute(platform, session.routeId).tier === "pro" && !isPro()) {
       return sessions.endSession("pro-lapsed");
     }
@@ -161,6 +179,8 @@ export function createWebSessionStore(
     sessions.setPageActive(isScreenFocused && page !== undefined && !page.hasFailed);
   });
   sessions.state.subscribe(({ session }, previous) => {
+    if (session?.state === "expired" && previous.session?.state === "active")
+      state.setState({ dialog: undefined });
     if (session || !previous.session) return;
     flushLogins();
     const { isScreenFocused, isSuspended } = state.getState();
@@ -170,8 +190,8 @@ export function createWebSessionStore(
     if (!isForeground) flushLogins();
   });
 
-  // A session that survived a kill reopens its route; a search asks for its query again.
-  const resumed = getSession()?.routeId === "search" ? undefined : resolveInput("");
+  // A session that survived a kill reopens its route, or asks for its input again.
+  const resumed = getSession()?.hasInput ? undefined : resolveInput("");
   if (resumed?.kind === "page") openDestination(resumed);
 
   return {
@@ -182,7 +202,7 @@ export function createWebSessionStore(
     resolveInput,
     openSignIn,
     goBack,
-    retryLoad: (page: PageState) => loadUrl(getRetryUrl(page)),
+    retryLoad: (page: PageState) => loadUrl(getReloadUrl(page, policy)),
     getNoticeExit: (page: PageState) => getNoticeExit(page, policy),
     isSignInUrl: (url: string) => isSignInUrl(url, policy),
     setDialog: (dialog: WebSessionState["dialog"]) => state.setState({ dialog }),

@@ -26,6 +26,8 @@ const session = v.object({
   endedAt: instant.nullable(),
   extended: v.boolean(),
   state: defineEnum(["active", "expired", "ended"]),
+  /** The session started from typed text, which is not stored and so is asked for on resuming. */
+  hasInput: v.boolean(),
   extensionMin: duration,
   activeMs: duration,
   lastSeenAt: instant,

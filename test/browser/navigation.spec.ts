@@ -166,3 +166,17 @@ test("an HTTP error page is shown, not treated as a load failure", async ({ app 
 
   await app.expectSitePage("challenge");
 });
+
+test("the second tap of a double tap on a tile does not reach the sheet", async ({ app, page }) => {
+  await app.launch();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.tapButton("Reddit");
+  await expect(page.getByTestId("purpose-sheet")).toBeAttached();
+
+  // Unshielded, a tap above the sheet closes it.
+  await page.mouse.click(195, 4);
+  await page.clock.resume();
+  await app.getRow("radio", "Timed browsing").click();
+  await expect(app.getControl("button", "Start browsing")).toBeVisible();
+});

@@ -93,3 +93,12 @@ test("a search that survives a kill asks for its query and keeps its time", asyn
   await app.submitQuery("rye");
   await app.expectSitePage("results");
 });
+
+test("a question that quotes an outside link can still be searched", async ({ app }) => {
+  await app.launch();
+  await app.submitSearch("Reddit", "is https://example.com legit");
+  await app.tapButton("Search for this text");
+
+  await app.expectSitePage("results");
+  await expect(app.getSiteElements("query")).toHaveText("is https://example.com legit");
+});

@@ -124,6 +124,7 @@ describe("shortcuts", () => {
   test.each([
     ["instagram", "@ann.b_", "account", "@ann.b_", "https://www.instagram.com/ann.b_/"],
     ["instagram", "＠ａｎｎ", "account", "@ann", "https://www.instagram.com/ann/"],
+    ["instagram", "@ann. ", "account", "@ann", "https://www.instagram.com/ann/"],
     ["instagram", " @ ann ", "account", "@ann", "https://www.instagram.com/ann/"],
     ["instagram", "@x.com", "account", "@x.com", "https://www.instagram.com/x.com/"],
     ["youtube", "@빵", "account", "@빵", "https://m.youtube.com/@%EB%B9%B5"],

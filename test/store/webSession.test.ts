@@ -254,3 +254,38 @@ describe("the session's profile and tier", () => {
     expect(app.sessions.state.getState().lastEnded.reason).toBe("pro-lapsed");
   });
 });
+
+describe("a reply on X", () => {
+  const postUrl = "https://x.com/sample/status/1";
+  const composerUrl = "https://x.com/compose/post";
+
+  test("Retry loads the post, since a fresh view would refuse the composer", async () => {
+    const app = await openLoadedSession({ platformId: "x", url: postUrl });
+    app.commitUrl(composerUrl);
+    app.emitEvent({ type: "failed", kind: "crashed" });
+    await app.webSession.retryLoad(app.getPage());
+    expect(app.getPage().initialUrl).toBe(postUrl);
+  });
+
+  test("Back after a sign-in that ends on the composer loads the post", async () => {
+    const app = await openLoadedSession({ platformId: "x", url: "https://x.com/search?q=rye" });
+    app.commitUrl(postUrl);
+    app.commitUrl("https://x.com/i/flow/login");
+    app.emitEvent({ type: "refused", url: composerUrl });
+    app.webSession.leaveNotice();
+    expect(app.getPage().initialUrl).toBe(postUrl);
+  });
+});
+
+test("expiry closes an open dialog", async () => {
+  const app = await openLoadedSession();
+  app.webSession.setDialog("query");
+  app.clock.advanceTime(MINUTE_MS);
+  expect(app.webSession.state.getState().dialog).toBeUndefined();
+});
+
+test("Timed browsing from a topic asks for it again after a kill", async () => {
+  const app = await (await openLoadedSession({ routeId: "timed" })).relaunchApp();
+  expect(app.getSession().routeId).toBe("timed");
+  expect(app.webSession.state.getState().page).toBeUndefined();
+});

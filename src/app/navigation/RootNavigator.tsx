@@ -6,6 +6,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useApp, useRecords } from "@/hooks/useApp";
 import { useColors } from "@/hooks/useColors";
 import { findPlatform } from "@/platforms";
+import type { SessionStore } from "@/store/sessionStore";
 import type { StackParams } from "@/types/navigation";
 
 import { DraftEditorScreen } from "../modal/DraftEditorScreen";
@@ -29,7 +30,13 @@ import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-const RESUMED_SESSION_STATE = { routes: [{ name: "Tabs" }, { name: "Session" }] };
+/** A session that survived a kill reopens, or offers the Paywall if Pro has lapsed meanwhile. */
+function getInitialState(sessions: SessionStore) {
+  const { session, lastEnded } = sessions.state.getState();
+  if (session) return { routes: [{ name: "Tabs" }, { name: "Session" }] };
+  if (lastEnded?.reason !== "pro-lapsed") return undefined;
+  return { routes: [{ name: "Tabs" }, { name: "Paywall", params: { hasLapsed: true } }] };
+}
 
 const MODAL_SCREEN_NAMES = [
   "PurposeSheet",
@@ -55,7 +62,7 @@ export function RootNavigator() {
   const isMotionReduced = useReducedMotion();
   const { page, line } = useColors();
   const [isReady, setIsReady] = useState(false);
-  const [hasResumedSession] = useState(() => sessions.state.getState().session !== undefined);
+  const [initialState] = useState(() => getInitialState(sessions));
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -77,7 +84,7 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
-      initialState={hasResumedSession ? RESUMED_SESSION_STATE : undefined}
+      initialState={initialState}
       onReady={() => setIsReady(true)}
       onStateChange={time.refreshTime}
     >
@@ -116,7 +123,11 @@ export function RootNavigator() {
             >
               <Stack.Screen name="Paywall" component={PaywallScreen} />
               <Stack.Screen name="Legal" component={LegalScreen} />
-              <Stack.Screen name="DraftEditor" component={DraftEditorScreen} />
+              <Stack.Screen
+                name="DraftEditor"
+                component={DraftEditorScreen}
+                getId={({ params }) => params?.draftId}
+              />
               <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
               <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
             </Stack.Group>

@@ -62,7 +62,7 @@ interface DestinationFieldProps extends Pick<TextFieldProps, "ref" | "autoFocus"
   /** Blank input counts as an error only after an attempt to submit it. */
   hasSubmitted: boolean;
   onChange(value: string): void;
-  onSubmit(): void;
+  onSubmit(destination: Destination): void;
   onOpenSheet(params: StackParams["PurposeSheet"]): void;
 }
 
@@ -81,8 +81,10 @@ export function DestinationField(props: DestinationFieldProps) {
         onPress: () => onOpenSheet({ platformId, input: url }),
       };
     }
-    const verdict = destination.kind === "blocked" ? destination.verdict : undefined;
-    if (verdict?.kind === "purpose") {
+    if (destination.kind !== "blocked") return undefined;
+    const { verdict, queryPage } = destination;
+    if (queryPage) return { label: t`Search for this text`, onPress: () => onSubmit(queryPage) };
+    if (verdict.kind === "purpose") {
       const { routeId, url } = verdict;
       const purposeName = getPurposeName(routeId);
       return {
@@ -90,7 +92,7 @@ export function DestinationField(props: DestinationFieldProps) {
         onPress: () => onOpenSheet({ platformId: platform.id, routeId, input: url }),
       };
     }
-    const singleItemUrl = verdict?.kind === "feed" ? verdict.singleItemUrl : undefined;
+    const singleItemUrl = verdict.kind === "feed" ? verdict.singleItemUrl : undefined;
     if (singleItemUrl === undefined) return undefined;
     return { label: t`Watch only this one`, onPress: () => onChange(singleItemUrl) };
   }
@@ -114,7 +116,7 @@ export function DestinationField(props: DestinationFieldProps) {
         autoCorrect={false}
         enterKeyHint="go"
         onChangeText={onChange}
-        onSubmitEditing={onSubmit}
+        onSubmitEditing={() => onSubmit(destination)}
       />
       {alternative && <Button variant="outline" {...alternative} />}
     </View>

@@ -7,9 +7,11 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { LinkedDraft } from "@/components/drafts/LinkedDraft";
 import { RoutineBanner } from "@/components/routines/RoutineBanner";
 import { Chip, ChipGroup, Group, Text } from "@/components/ui";
-import { hasDestinationField, usePurposeForm } from "@/hooks/usePurposeForm";
+import { usePurposeForm } from "@/hooks/usePurposeForm";
 import { getPurposeName } from "@/i18n/messages";
+import { hasDestinationField } from "@/lib/destination";
 import type { RouteAccess } from "@/lib/routeAccess";
+import type { Destination } from "@/types/destination";
 import type { StackParams } from "@/types/navigation";
 import type { Route } from "@/types/platform";
 
@@ -39,9 +41,9 @@ export function PurposeForm({ params }: { params: StackParams["PurposeSheet"] })
     else if (route.id === "search") inputRef.current?.focus();
   }
 
-  function handleConfirm() {
+  function handleConfirm(destination: Destination) {
     // Replaces the sheet, or returns to the Session screen if one is already beneath it.
-    if (form.submitForm()) navigation.dispatch(StackActions.popTo("Session"));
+    if (form.submitForm(destination)) navigation.dispatch(StackActions.popTo("Session"));
   }
 
   function getConfirmLabel({ id, emptyQueryLabel }: Route): string {
@@ -51,6 +53,17 @@ export function PurposeForm({ params }: { params: StackParams["PurposeSheet"] })
     if (id !== "search") return t`Open ${purposeName}`;
     if (source === "route" && emptyQueryLabel) return i18n._(emptyQueryLabel);
     return source === "link" ? t`Open link` : t`Search ${platformName}`;
+  }
+
+  function getMainAction() {
+    if (form.isProRequired)
+      return { label: t`See Pro plans`, onPress: () => navigation.navigate("Paywall") };
+    return (
+      form.route && {
+        label: getConfirmLabel(form.route),
+        onPress: () => handleConfirm(form.destination),
+      }
+    );
   }
 
   function renderDetails(route: Route) {
@@ -92,7 +105,7 @@ export function PurposeForm({ params }: { params: StackParams["PurposeSheet"] })
     <SheetFrame
       platform={form.platform}
       title={t`What do you need on ${platformName}?`}
-      action={form.route && { label: getConfirmLabel(form.route), onPress: handleConfirm }}
+      action={getMainAction()}
     >
       <RoutineBanner />
       {params.reminderId !== undefined && <LinkedDraft reminderId={params.reminderId} />}

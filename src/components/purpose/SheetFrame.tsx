@@ -12,6 +12,7 @@ import {
   Button,
   FadeIn,
   KeyboardInset,
+  TapShield,
   Text,
   type ButtonProps,
 } from "@/components/ui";
@@ -73,6 +74,7 @@ export function SheetFrame({ platform, title, action, children }: SheetFrameProp
           </View>
         </FadeIn>
       </KeyboardInset>
+      <TapShield />
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function DraftChoice({ platformId, value, onChange }: DraftChoiceProps) {
           key={id}
           title={formatDateTime(updatedAt, now)}
           note={getFirstLine(text)}
-          noteLineCount={1}
+          noteLineCount={2}
           isSelected={id === value}
           onPress={() => onChange(id)}
         />

@@ -6,9 +6,9 @@ import { BAR_FONT_SCALE, Button, Icon, IconButton, Text, Touchable } from "@/com
 import { ChevronLeftIcon, SearchIcon } from "@/components/ui/icons";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useApp } from "@/hooks/useApp";
-import { hasDestinationField } from "@/hooks/usePurposeForm";
 import { useClosingRoutineNames } from "@/hooks/useRoutines";
 import { getPurposeName } from "@/i18n/messages";
+import { hasDestinationField } from "@/lib/destination";
 import { getRemainingMs, WARNING_MS } from "@/lib/session";
 
 import { Countdown, CountdownMeter } from "./Countdown";
@@ -28,12 +28,18 @@ export function SessionBar({ platform, route }: SessionProps) {
   useAnnouncement(isWarning ? warning : undefined);
 
   const purposeName = getPurposeName(route.id);
-  const hasQuery = destination !== undefined && destination.source !== "route";
+  const hasQuery =
+    hasDestinationField(route.id) && destination !== undefined && destination.source !== "route";
   const title = hasQuery ? destination.label : purposeName;
-  const subtitle = hasQuery ? `${platform.name} · ${purposeName}` : platform.name;
+  const subtitle = hasQuery ? purposeName : platform.name;
   const titleBlock = (
     <View className="flex-1">
-      <Text size="sm" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={BAR_FONT_SCALE}>
+      <Text
+        size="sm"
+        weight="semibold"
+        numberOfLines={hasQuery ? 1 : 2}
+        maxFontSizeMultiplier={BAR_FONT_SCALE}
+      >
         {title}
       </Text>
       <Text
@@ -54,7 +60,7 @@ export function SessionBar({ platform, route }: SessionProps) {
         {hasDestinationField(route.id) && isActive ? (
           <Touchable
             accessibilityHint={t`New search`}
-            className="mr-3 flex-1 flex-row items-center gap-2 rounded-lg bg-fill px-3"
+            className="mr-2 flex-1 flex-row items-center gap-1 rounded-lg bg-fill px-2"
             onPress={() => webSession.setDialog("query")}
           >
             {titleBlock}
@@ -67,7 +73,7 @@ export function SessionBar({ platform, route }: SessionProps) {
         <Button
           isInBar
           variant="ghost"
-          className="mx-1"
+
           label={t`End`}
           onPress={() => sessions.endSession("user")}
         />

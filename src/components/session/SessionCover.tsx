@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Skeleton } from "@/components/placeholders/Skeleton";
+import { TapShield } from "@/components/ui";
 import { SearchIcon } from "@/components/ui/icons";
 import { useApp } from "@/hooks/useApp";
 import { getNoticeVerdict } from "@/lib/page/notice";
@@ -22,6 +23,8 @@ export function SessionCover({ platform, route }: SessionProps) {
   const page = useStore(webSession.state, (state) => state.page);
   const isScreenFocused = useStore(webSession.state, (state) => state.isScreenFocused);
 
+  const verdict = page && getNoticeVerdict(page);
+
   function renderContent() {
     if (isExpired) return <TimeUpNotice platform={platform} route={route} />;
     if (!page) {
@@ -35,7 +38,7 @@ export function SessionCover({ platform, route }: SessionProps) {
       );
     }
     if (page.hasFailed) return <LoadErrorNotice onRetry={() => void webSession.retryLoad(page)} />;
-    const verdict = getNoticeVerdict(page);
+
     if (verdict) {
       return (
         <VerdictNotice
@@ -50,10 +53,14 @@ export function SessionCover({ platform, route }: SessionProps) {
   }
 
   const content = renderContent();
-  if (!content && isScreenFocused) return null;
   return (
-    <View testID="session-cover" className="absolute inset-0 overflow-hidden bg-page">
-      {content}
-    </View>
+    <>
+      {(content !== null || !isScreenFocused) && (
+        <View testID="session-cover" className="absolute inset-0 overflow-hidden bg-page">
+          {content}
+        </View>
+      )}
+      <TapShield key={`${isExpired} ${verdict?.kind}`} />
+    </>
   );
 }

@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { DestinationField } from "@/components/purpose/DestinationField";
 import { Dialog } from "@/components/ui";
 import { useApp } from "@/hooks/useApp";
+import type { Destination } from "@/types/destination";
 
 import type { SessionProps } from "./sessionProps";
 
@@ -22,15 +23,15 @@ function QueryDialog({ platform, route }: SessionProps) {
 
   const closeDialog = () => webSession.setDialog(undefined);
 
-  function handleSubmit() {
+  function handleSubmit(target: Destination) {
     setHasSubmitted(true);
-    if (destination?.kind === "page") webSession.openDestination(destination);
+    if (target.kind === "page") webSession.openDestination(target);
   }
 
   return (
     <Dialog
       title={t`New search`}
-      actions={[{ label: t`Search`, onPress: handleSubmit }]}
+      actions={[{ label: t`Search`, onPress: () => handleSubmit(destination) }]}
       onCancel={closeDialog}
     >
       <DestinationField

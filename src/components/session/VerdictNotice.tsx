@@ -10,7 +10,7 @@ import { getPurposeName } from "@/i18n/messages";
 import { findPlatformByUrl } from "@/lib/destination";
 import type { NoticeExit } from "@/lib/page/notice";
 import type { NoticeVerdict } from "@/lib/page/pageState";
-import { PLATFORMS } from "@/platforms";
+import { getRoute, PLATFORMS } from "@/platforms";
 
 import { Notice } from "./Notice";
 import type { SessionProps } from "./sessionProps";
@@ -33,7 +33,7 @@ function useExitAction(exit: NoticeExit): ButtonProps {
 
 function FeedNotice({ platform, route, verdict: { singleItemUrl }, exit }: NoticeProps<"feed">) {
   const { t } = useLingui();
-  const { webSession } = useApp();
+  const { sessions, webSession } = useApp();
   const platformName = platform.name;
   const purposeName = getPurposeName(route.id);
   const messages: Partial<Record<NoticeExit, string>> = {
@@ -41,15 +41,18 @@ function FeedNotice({ platform, route, verdict: { singleItemUrl }, exit }: Notic
     "retry-route": t`${platformName} sent you there instead. Back tries once more.`,
     none: t`${platformName} keeps sending you there. Signing in may help.`,
   };
+  // Several sites go to their feed once a post is sent.
+  const mayHavePosted = route.id === "post" && messages[exit] === undefined;
 
   return (
     <Notice
       icon={ShieldCheckIcon}
       title={t`This leads to a feed — not part of your purpose`}
-      message={messages[exit]}
+      message={mayHavePosted ? t`If you've posted, you're done.` : messages[exit]}
       actions={[
         exit === "none" && { label: t`Sign in`, onPress: webSession.openSignIn },
         useExitAction(exit),
+        mayHavePosted && { label: t`End`, onPress: () => sessions.endSession("user") },
         singleItemUrl !== undefined && {
           label: t`Watch only this one`,
           onPress: () => webSession.openUrl(singleItemUrl),
@@ -65,8 +68,9 @@ function PurposeNotice({
   verdict: { routeId, url },
   exit,
 }: NoticeProps<"purpose">) {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const navigation = useNavigation();
+  const { unavailableReason } = getRoute(platform, routeId);
   const purposeName = getPurposeName(routeId);
   const currentPurposeName = getPurposeName(route.id);
   const openSheet = () =>
@@ -76,8 +80,13 @@ function PurposeNotice({
     <Notice
       icon={PURPOSE_ICONS[routeId]}
       title={t`This page belongs to ${purposeName}`}
-      message={t`You came for ${currentPurposeName}.`}
-      actions={[useExitAction(exit), { label: t`Switch to ${purposeName}`, onPress: openSheet }]}
+      message={
+        unavailableReason ? i18n._(unavailableReason) : t`You came for ${currentPurposeName}.`
+      }
+      actions={[
+        useExitAction(exit),
+        !unavailableReason && { label: t`Switch to ${purposeName}`, onPress: openSheet },
+      ]}
     />
   );
 }

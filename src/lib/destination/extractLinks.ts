@@ -10,6 +10,7 @@ const LINK_DELIMITERS = /["<>`«»，！；（）\u2010-\u2bff\u3001-\u3004\u300
 // CJK share text continues straight after a link's id. A name can also mix both scripts.
 const WORD_BEFORE_CJK_TEXT = /\b[\w-]+(?=[\u3040-\u9fff\uac00-\ud7af])/g;
 
+const MARKDOWN_LINK_JOINT = /\]\(/g;
 const SPACED_SCHEME = /(https?) ?: ?\/ ?\/ ?/gi;
 const SPACED_HOST = /:\/\/[\w-]+(?: ?\. ?[\w-]+)+(?= ?\/)/g;
 const SPACE_BEFORE_PATH = / (?=[/?][\w@])/g;
@@ -64,6 +65,7 @@ function normalizeLink(link: string): string | undefined {
 /** Rewrites `text` so that each link has spaces around it and none inside. */
 function separateLinks(text: string): string {
   return convertFullWidth(text.replace(LINK_DELIMITERS, " "))
+    .replace(MARKDOWN_LINK_JOINT, " ")
     .replace(SPACED_SCHEME, "$1://")
     .replace(SPACED_HOST, (host) => host.replace(/ /g, ""))
     .replace(SPACE_BEFORE_PATH, "")

@@ -1,2 +1,2 @@
 export { applyProfileDomain, findPlatformByUrl, findProfileDomain } from "./platformHosts";
-export { resolveDestination } from "./resolveDestination";
+export { hasDestinationField, resolveDestination } from "./resolveDestination";

@@ -1,6 +1,6 @@
 import { createUrlPolicy, isAllowedVerdict } from "@/lib/urlPolicy";
 import { fillUrlTemplate } from "@/lib/urlPolicy/template";
-import type { Destination } from "@/types/destination";
+import type { Destination, PageDestination } from "@/types/destination";
 import type { Platform, RouteId } from "@/types/platform";
 
 import { cleanInput, convertFullWidth } from "./cleanInput";
@@ -16,22 +16,26 @@ interface DestinationRequest {
   profileDomain?: string;
 }
 
-type Page = Extract<Destination, { kind: "page" }>;
-
 // Leaves room for share text around a link with long tracking parameters.
 const MAX_INPUT_LENGTH = 2000;
 
+// A phone keyboard adds a full stop after two spaces.
+const SENTENCE_END = /[.,!?。]$/;
 const ACCOUNT_NAME = /^(?!\.+$)[\p{L}\p{M}\d_.-]+$/u;
 const HASHTAG_NAME = /^(?!\d+$)[\p{L}\p{M}\d_]+$/u;
 
-function createLinkPage(url: string): Page {
+function createLinkPage(url: string): PageDestination {
   // Not parsed, because `url` can be an app link that the URL class rejects.
   const label = url.replace(/^https:\/\/(www\.)?|\/?([?#].*)?$/g, "");
   return { kind: "page", url, source: "link", label };
 }
 
 /** Share text can hold several links: one on `platform` wins, then one on any other platform. */
-function findLinkPage(text: string, platform: Platform, platforms: Platform[]): Page | undefined {
+function findLinkPage(
+  text: string,
+  platform: Platform,
+  platforms: Platform[],
+): PageDestination | undefined {
   const links = extractLinks(text, platforms);
   const link =
     links.find((url) => findPlatformByUrl([platform], url)) ??
@@ -40,7 +44,7 @@ function findLinkPage(text: string, platform: Platform, platforms: Platform[]): 
   return link ? createLinkPage(link) : undefined;
 }
 
-function findShortcutPage(text: string, platform: Platform): Page | undefined {
+function findShortcutPage(text: string, platform: Platform): PageDestination | undefined {
   const shortcutText = convertFullWidth(text).replace(/^\/|\/$/g, "");
   const shortcut = platform.searchShortcuts.find(({ prefix }) =>
     shortcutText.toLowerCase().startsWith(prefix),
@@ -48,7 +52,7 @@ function findShortcutPage(text: string, platform: Platform): Page | undefined {
   if (!shortcut) return undefined;
 
   const { prefix, kind, url } = shortcut;
-  const name = shortcutText.slice(prefix.length).trim();
+  const name = shortcutText.slice(prefix.length).replace(SENTENCE_END, "").trim();
   if (!(kind === "hashtag" ? HASHTAG_NAME : ACCOUNT_NAME).test(name)) return undefined;
   return {
     kind: "page",
@@ -58,16 +62,20 @@ function findShortcutPage(text: string, platform: Platform): Page | undefined {
   };
 }
 
-function createQueryPage(query: string, { searchUrl }: Platform): Page {
+function createQueryPage(query: string, { searchUrl }: Platform): PageDestination {
   // URL parsers resolve the path segments "." and ".." even when encoded, but not with a space.
   const isDotSegment = searchUrl.includes("/{query}") && /^\.\.?$/.test(query);
   const url = fillUrlTemplate(searchUrl, isDotSegment ? `${query} ` : query);
   return { kind: "page", url, source: "query", label: query };
 }
 
-function findRoutePage(platform: Platform, routeId: RouteId): Page | undefined {
+function findRoutePage(platform: Platform, routeId: RouteId): PageDestination | undefined {
   const url = platform.routes.find(({ id }) => id === routeId)?.url;
   return url ? { kind: "page", url, source: "route", label: "" } : undefined;
+}
+
+export function hasDestinationField(routeId: RouteId): boolean {
+  return routeId === "search" || routeId === "timed";
 }
 
 /** Decides what the search field's text opens. A "page" result is always allowed by the policy. */
@@ -83,7 +91,8 @@ export function resolveDestination(request: DestinationRequest): Destination {
     : findRoutePage(platform, routeId);
   if (!page) return { kind: "input-required" };
 
-  const verdict = createUrlPolicy(platform, routeId)(page.url);
+  const policy = createUrlPolicy(platform, routeId);
+  const verdict = policy(page.url);
   if (isAllowedVerdict(verdict)) {
     return { ...page, url: applyProfileDomain(platform, page.url, profileDomain) };
   }
@@ -94,5 +103,9 @@ export function resolveDestination(request: DestinationRequest): Destination {
       return { kind: "other-platform", platformId: otherPlatform.id, url: verdict.url };
     }
   }
-  return { kind: "blocked", verdict };
+  const isOutsideLink = verdict.kind === "external" || verdict.kind === "app";
+  const queryPage = createQueryPage(text, platform);
+  return isOutsideLink && isAllowedVerdict(policy(queryPage.url))
+    ? { kind: "blocked", verdict, queryPage }
+    : { kind: "blocked", verdict };
 }

@@ -15,6 +15,8 @@ export type NoticeExit =
   | "retry-route"
   /** Sign-in ended on the feed: load the route, not the sign-in page. */
   | "continue-to-route"
+  /** Sign-in ended on another purpose's page: load the page from before the sign-in. */
+  | "reload-page"
   /** There is no page to return to. */
   | "none";
 
@@ -29,12 +31,13 @@ export function getNoticeVerdict(page: PageState): NoticeVerdict | undefined {
 }
 
 export function getNoticeExit(page: PageState, policy: UrlPolicy): NoticeExit {
-  if (getNoticeVerdict(page)?.kind === "feed") {
-    if (page.untouchedLoadCount >= MAX_UNTOUCHED_LOADS) return "none";
-    if (page.currentUrl === undefined) return "retry-route";
-    if (isSignInUrl(page.currentUrl, policy)) return "continue-to-route";
-    if (page.untouchedLoadCount > 0) return "retry-route";
+  const kind = getNoticeVerdict(page)?.kind;
+  if (kind === "feed" && page.untouchedLoadCount >= MAX_UNTOUCHED_LOADS) return "none";
+  if (page.currentUrl === undefined) return kind === "feed" ? "retry-route" : "none";
+  if (isSignInUrl(page.currentUrl, policy)) {
+    if (kind === "feed") return "continue-to-route";
+    if (kind === "purpose") return "reload-page";
   }
-  if (page.currentUrl === undefined) return "none";
+  if (kind === "feed" && page.untouchedLoadCount > 0) return "retry-route";
   return isOnBlockedUrl(page) ? "restore" : "dismiss";
 }

@@ -3,7 +3,7 @@ import type { GuardMessage } from "@/types/guard";
 import type { UrlPolicy, Verdict } from "@/types/verdict";
 
 import { isAllowedVerdict } from "../urlPolicy";
-import { MAX_UNTOUCHED_LOADS } from "./notice";
+import { isSignInUrl, MAX_UNTOUCHED_LOADS } from "./notice";
 import {
   createPageState,
   getLastAllowedUrl,
@@ -36,11 +36,14 @@ function applyRefusal(page: PageState, verdict: Verdict): PageState {
   return hasDocument ? page : { ...page, hasFailed: true };
 }
 
-function applyViewUrl(page: PageState, url: string, verdict: Verdict): PageState {
+function applyViewUrl(page: PageState, url: string, policy: UrlPolicy): PageState {
+  const verdict = policy(url, getLastAllowedUrl(page));
   if (!isAllowedVerdict(verdict)) return { ...page, viewBlock: toNoticeVerdict(verdict) };
+  const isStandalone = isAllowedVerdict(policy(url)) && !isSignInUrl(url, policy);
   return completeRestore(page, {
     ...page,
     currentUrl: url,
+    standaloneUrl: isStandalone ? url : page.standaloneUrl,
     pendingUrl: page.pendingUrl === url ? undefined : page.pendingUrl,
     viewBlock: undefined,
     isAwaitingGuard: page.isAwaitingGuard || !page.guard?.urls.includes(url),
@@ -83,7 +86,7 @@ export function applyPageEvent(page: PageState, event: PageEvent, policy: UrlPol
     case "refused":
       return applyRefusal({ ...page, pendingUrl: undefined }, judgeUrl(event.url));
     case "url":
-      return applyViewUrl({ ...page, canGoBack: event.canGoBack }, event.url, judgeUrl(event.url));
+      return applyViewUrl({ ...page, canGoBack: event.canGoBack }, event.url, policy);
     case "failed":
       return event.kind === "scheme" && page.untouchedLoadCount < MAX_UNTOUCHED_LOADS
         ? createPageState(getLastAllowedUrl(page), page)

@@ -1,4 +1,6 @@
-import type { Verdict } from "@/types/verdict";
+import type { UrlPolicy, Verdict } from "@/types/verdict";
+
+import { isAllowedVerdict } from "../urlPolicy";
 
 export type NoticeVerdict = Extract<Verdict, { kind: "feed" | "purpose" | "external" }>;
 
@@ -9,6 +11,8 @@ export interface PageState {
   initialUrl: string;
   /** The last allowed page that the web view itself reported. */
   currentUrl?: string;
+  /** The last such page that is not a sign-in page and is allowed from anywhere. */
+  standaloneUrl?: string;
   /** An allowed request that has not produced a document yet. */
   pendingUrl?: string;
   canGoBack: boolean;
@@ -46,8 +50,14 @@ export function getLastAllowedUrl(page: PageState): string {
   return page.currentUrl ?? page.initialUrl;
 }
 
-export function getRetryUrl(page: PageState): string {
+export function getLatestUrl(page: PageState): string {
   return page.pendingUrl ?? getLastAllowedUrl(page);
+}
+
+/** The URL for a fresh view. A reply composer is allowed only from its post, so that loads instead. */
+export function getReloadUrl(page: PageState, policy: UrlPolicy): string {
+  const url = getLatestUrl(page);
+  return isAllowedVerdict(policy(url)) ? url : (page.standaloneUrl ?? page.initialUrl);
 }
 
 export function isOnBlockedUrl(page: PageState): boolean {

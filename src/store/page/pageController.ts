@@ -27,7 +27,13 @@ export function createPageController(
   let surface: WebSurfaceHandle | null = null;
   const sendCommand = (command: GuardCommand) => surface?.runScript(buildGuardCommand(command));
 
-  const { acknowledgeSuspension } = watchPageSuspension({ state, sessions, time, sendCommand });
+  const { acknowledgeSuspension } = watchPageSuspension({
+    state,
+    sessions,
+    time,
+    policy,
+    sendCommand,
+  });
   watchPageTimeouts(state);
 
   /** A guard that is injected again reports its state again. */
@@ -88,6 +94,10 @@ export function createPageController(
       case "retry-route":
       case "continue-to-route":
         return state.setState({ page: createPageState(destination.url, page) });
+      case "reload-page":
+        return state.setState({
+          page: createPageState(page.standaloneUrl ?? destination.url, page),
+        });
       case "none":
         return state.setState({ dialog: "end" });
     }

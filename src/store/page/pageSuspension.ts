@@ -2,8 +2,9 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { SECOND_MS } from "@/constants/time";
 import { getNoticeVerdict } from "@/lib/page/notice";
-import { createPageState, getRetryUrl } from "@/lib/page/pageState";
+import { createPageState, getReloadUrl } from "@/lib/page/pageState";
 import type { GuardCommand } from "@/types/guard";
+import type { UrlPolicy } from "@/types/verdict";
 
 import type { SessionStore } from "../sessionStore";
 import type { TimeStore } from "../timeStore";
@@ -15,11 +16,18 @@ interface SuspensionContext {
   state: StoreApi<WebSessionState>;
   sessions: SessionStore;
   time: TimeStore;
+  policy: UrlPolicy;
   sendCommand(command: GuardCommand): void;
 }
 
 /** Keeps the page silent whenever the user cannot see it. */
-export function watchPageSuspension({ state, sessions, time, sendCommand }: SuspensionContext) {
+export function watchPageSuspension({
+  state,
+  sessions,
+  time,
+  policy,
+  sendCommand,
+}: SuspensionContext) {
   let commandedDocumentId: string | undefined;
   let isAcknowledged = false;
   let discardTimer: ReturnType<typeof setTimeout> | undefined;
@@ -51,7 +59,10 @@ export function watchPageSuspension({ state, sessions, time, sendCommand }: Susp
     updateDiscardTimer(isExpired);
 
     if (page && isViewDiscarded && !isExpired) {
-      state.setState({ isViewDiscarded: false, page: createPageState(getRetryUrl(page), page) });
+      state.setState({
+        isViewDiscarded: false,
+        page: createPageState(getReloadUrl(page, policy), page),
+      });
     } else if (shouldSuspend !== isSuspended) {
       state.setState({ isSuspended: shouldSuspend });
     }

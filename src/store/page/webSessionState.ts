@@ -1,8 +1,6 @@
 import type { PageState } from "@/lib/page/pageState";
 import type { WebSurfaceProps } from "@/services/webSurface";
-import type { Destination } from "@/types/destination";
-
-export type PageDestination = Extract<Destination, { kind: "page" }>;
+import type { PageDestination } from "@/types/destination";
 
 /** Held in memory only: queries and visited URLs are never stored. */
 export interface WebSessionState {

@@ -9,7 +9,11 @@ export function openSession(app, { routeId = "timed", durationMin = 10 } = {}) {
     platform,
     route: getRoute(platform, routeId),
     durationMin,
-    destination: { kind: "page", url: "https://m.youtube.com/results?search_query=rye" },
+    destination: {
+      kind: "page",
+      source: "route",
+      url: "https://m.youtube.com/results?search_query=rye",
+    },
   });
   app.webSession.setScreenFocused(true);
   return access;
