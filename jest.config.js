@@ -16,6 +16,8 @@ const sourceAlias = { "^@/(.*)$": "<rootDir>/src/$1" };
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: "100%",
   projects: [
     {
       // Pure rules and Node tooling start faster without the React Native preset.

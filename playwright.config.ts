@@ -2,7 +2,7 @@ import path from "node:path";
 
 import { defineConfig } from "@playwright/test";
 
-import { findChromium, LOOPBACK_ONLY_ARGS } from "./dev/chromium";
+import { findChromium, HEADLESS_ARGS, LOOPBACK_ONLY_ARGS } from "./dev/chromium";
 
 export const BUILD_PROJECT = {
   name: "build",
@@ -21,7 +21,10 @@ export default defineConfig({
     locale: "en-US",
     timezoneId: "UTC",
     viewport: { width: 390, height: 844 },
-    launchOptions: { executablePath: findChromium(), args: LOOPBACK_ONLY_ARGS },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [...HEADLESS_ARGS, ...LOOPBACK_ONLY_ARGS],
+    },
   },
   projects: [
     BUILD_PROJECT,

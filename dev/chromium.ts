@@ -18,6 +18,21 @@ export const LOOPBACK_ONLY_ARGS = [
   "--disable-quic",
 ];
 
+const DISABLED_FEATURES = [
+  // Each new context would spend a second of CPU time on an address bar that is never shown.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // This flag replaces Playwright's own, so it repeats the entries that affect navigation.
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "PaintHolding",
+];
+
+export const HEADLESS_ARGS = [`--disable-features=${DISABLED_FEATURES.join()}`];
+
 export function findChromium(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
   for (const candidate of configuredPath ? [configuredPath] : CANDIDATES) {

@@ -4,7 +4,7 @@ import type { AddressInfo } from "node:net";
 import { chromium, type Page } from "playwright-core";
 import { type RawData, type WebSocket, WebSocketServer } from "ws";
 
-import { findChromium, LOOPBACK_ONLY_ARGS } from "../chromium";
+import { findChromium, HEADLESS_ARGS, LOOPBACK_ONLY_ARGS } from "../chromium";
 import type { RequestHandler } from "../practice/http";
 import { sendMessage } from "./appChannel";
 import { interceptRequests, type LoggedRequest } from "./network";
@@ -43,6 +43,7 @@ function launchBrowser(isLive: boolean) {
       "--force-device-scale-factor=2",
       // A phone's web view does not retry a failed load by itself.
       "--disable-auto-reload",
+      ...HEADLESS_ARGS,
       ...(isLive ? [] : LOOPBACK_ONLY_ARGS),
     ],
     // Live sites are untrusted code. Chromium cannot start its sandbox as root.
