@@ -1,10 +1,11 @@
 import { useMemo } from "react";
 
-import { useRecords } from "./useApp";
+import { useRecordsWhileFocused } from "./useRecordsWhileFocused";
 
 /** Most recently edited first. */
 export function useDrafts() {
-  const drafts = useRecords((records) => records.drafts);
+  // The editor saves on every key.
+  const drafts = useRecordsWhileFocused((records) => records.drafts);
   return useMemo(
     () => Object.values(drafts).sort((first, second) => second.updatedAt - first.updatedAt),
     [drafts],

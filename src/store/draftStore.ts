@@ -82,7 +82,7 @@ export function createDraftStore(
     });
   }
 
-  /** `canOpenURL` needs each scheme declared, so the deep link is simply tried. */
+  /** Asking whether an app is installed needs its scheme declared, so the deep link is simply tried. */
   async function openOfficialApp(platformId: string) {
     const { deepLink, storeUrls } = getPlatform(platformId);
     const openStorePage = () => links.openUrl(storeUrls[PHONE_OS]);

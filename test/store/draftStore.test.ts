@@ -2,7 +2,7 @@ import { PHONE_OS } from "@/constants/os";
 import { DAY_MS } from "@/constants/time";
 import { getPlatform } from "@/platforms";
 
-import { buildDraft, START_TIME } from "../support/records";
+import { buildDraft, buildReminder, START_TIME } from "../support/records";
 import { flushPromises, launchApp } from "./support/launchApp";
 
 const draft = buildDraft();
