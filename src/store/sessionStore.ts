@@ -17,7 +17,7 @@ import { getMinutesLeft } from "@/lib/usage";
 import type { Session } from "@/types/records";
 
 import type { StoreContext } from "./storeContext";
-import { createUsageLedger } from "./usageLedger";
+import { createUsageBuffer } from "./usageBuffer";
 
 export const SAVE_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -33,7 +33,7 @@ interface SessionState {
 export function createSessionStore({ clock, records, time }: StoreContext) {
   const state = createStore<SessionState>(() => ({}));
   const savedSession = records.state.getState().openSession;
-  const ledger = createUsageLedger(records, savedSession?.usage ?? []);
+  const usageBuffer = createUsageBuffer(records, savedSession?.usage ?? []);
   const readMonotonicTime = () => Math.round(clock.getMonotonicTime());
   let isPageActive = false;
   /** The monotonic time counted so far; undefined while the clock is stopped. */
@@ -48,7 +48,7 @@ export function createSessionStore({ clock, records, time }: StoreContext) {
 
   function saveSession(session: Session) {
     savedAt = readMonotonicTime();
-    records.setSingleton("openSession", { ...session, usage: ledger.getTotals() });
+    records.setSingleton("openSession", { ...session, usage: usageBuffer.getTotals() });
   }
 
   function countElapsedTime(session: Session, monotonicTime: number): Session {
@@ -56,7 +56,7 @@ export function createSessionStore({ clock, records, time }: StoreContext) {
     const spanMs = monotonicTime - (countedUntil ?? monotonicTime);
     const advanced = advanceSession(session, spanMs);
     if (session.routeId === "timed") {
-      ledger.addSpan(now - spanMs, advanced.activeMs - session.activeMs);
+      usageBuffer.addSpan(now - spanMs, advanced.activeMs - session.activeMs);
     }
     countedUntil = undefined;
     cancelTick?.();
@@ -77,7 +77,7 @@ export function createSessionStore({ clock, records, time }: StoreContext) {
       cancelTick = clock.startTimer(Math.min(countdownDelayMs, saveDelayMs), runTick);
     } else {
       saveSession(session);
-      ledger.commitTotals();
+      usageBuffer.commitTotals();
     }
     state.setState({ session });
   }
@@ -86,7 +86,7 @@ export function createSessionStore({ clock, records, time }: StoreContext) {
   function closeSession(openSession: Session, reason: EndReason) {
     const session: Session = { ...openSession, state: "ended", endedAt: openSession.lastSeenAt };
     saveSession(session);
-    ledger.commitTotals();
+    usageBuffer.commitTotals();
     records.archiveSession(session);
     records.setSingleton("openSession", null);
     state.setState({ session: undefined, lastEnded: { session, reason } });
@@ -139,7 +139,7 @@ export function createSessionStore({ clock, records, time }: StoreContext) {
 
   if (savedSession) {
     const { usage, ...session } = savedSession;
-    ledger.commitTotals();
+    usageBuffer.commitTotals();
     if (session.state === "ended") closeSession(session, "user");
     else if (isAbsenceTooLong(session, clock.getWallTime())) closeSession(session, "absence");
     else state.setState({ session });

@@ -1,7 +1,7 @@
 import { source as axeSource } from "axe-core";
 
 import { expect, test } from "./support/fixtures";
-import { createTranslator, SCREEN_TOURS } from "./support/screenTours";
+import { createTranslator, SCREEN_FLOWS } from "./support/screenFlows";
 
 // Without fades, colours and positions are final as soon as a screen is there.
 test.use({ reducedMotion: "reduce" });
@@ -58,13 +58,13 @@ function findClippedText(page) {
   });
 }
 
-for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
-  test(`${tourName} screens pass axe-core in light and dark, with 48-point targets`, async ({
+for (const [flowName, runFlow] of Object.entries(SCREEN_FLOWS)) {
+  test(`${flowName} screens pass axe-core in light and dark, with 48-point targets`, async ({
     app,
     page,
   }) => {
     test.slow();
-    await runTour(app, createTranslator("en"), async (name) => {
+    await runFlow(app, createTranslator("en"), async (name) => {
       for (const colorScheme of ["dark", "light"]) {
         await page.emulateMedia({ colorScheme });
         // Scripts hear of the change in the next frame, and redraw in the one after it.
@@ -81,8 +81,8 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
   test.describe(() => {
     test.use({ locale: "de-DE", viewport: { width: 320, height: 568 } });
 
-    test(`${tourName} screens clip nothing at 320 points in German`, ({ app, page }) =>
-      runTour(app, createTranslator("de"), async (name) => {
+    test(`${flowName} screens clip nothing at 320 points in German`, ({ app, page }) =>
+      runFlow(app, createTranslator("de"), async (name) => {
         expect.soft(await findClippedText(page), name).toEqual([]);
       }));
   });

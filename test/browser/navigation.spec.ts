@@ -174,7 +174,7 @@ test("the second tap of a double tap on a tile does not reach the sheet", async 
   await app.tapButton("Reddit");
   await expect(page.getByTestId("purpose-sheet")).toBeAttached();
 
-  // Unshielded, a tap above the sheet closes it.
+  // Any later tap above the sheet closes it.
   await page.mouse.click(195, 4);
   await page.clock.resume();
   await app.getRow("radio", "Timed browsing").click();

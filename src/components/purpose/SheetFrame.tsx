@@ -12,7 +12,7 @@ import {
   Button,
   FadeIn,
   KeyboardInset,
-  TapShield,
+  TouchBlocker,
   Text,
   type ButtonProps,
 } from "@/components/ui";
@@ -74,7 +74,7 @@ export function SheetFrame({ platform, title, action, children }: SheetFrameProp
           </View>
         </FadeIn>
       </KeyboardInset>
-      <TapShield />
+      <TouchBlocker />
     </View>
   );
 }

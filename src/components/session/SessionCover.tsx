@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Skeleton } from "@/components/placeholders/Skeleton";
-import { TapShield } from "@/components/ui";
+import { TouchBlocker } from "@/components/ui";
 import { SearchIcon } from "@/components/ui/icons";
 import { useApp } from "@/hooks/useApp";
 import { getNoticeVerdict } from "@/lib/page/notice";
@@ -60,7 +60,7 @@ export function SessionCover({ platform, route }: SessionProps) {
           {content}
         </View>
       )}
-      <TapShield key={`${isExpired} ${verdict?.kind}`} />
+      <TouchBlocker key={`${isExpired} ${verdict?.kind}`} />
     </>
   );
 }

@@ -16,7 +16,7 @@ export { Logo } from "./Logo";
 export { Meter } from "./Meter";
 export { MinutesDialog, PromptDialog } from "./PromptDialog";
 export { ActionRow, ChoiceRow, LinkRow, Row, SwitchRow } from "./Row";
-export { TapShield } from "./TapShield";
+export { TouchBlocker } from "./TouchBlocker";
 export { BAR_FONT_SCALE, Text } from "./Text";
 export { Input, TextField, type TextFieldProps } from "./TextField";
 export { Touchable } from "./Touchable";

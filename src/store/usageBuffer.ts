@@ -8,7 +8,7 @@ import type { RecordStore } from "./recordStore";
  * while it runs, and copied to their own records when it stops. Being totals, not increments, they
  * can be copied twice after a kill without counting twice.
  */
-export function createUsageLedger(records: RecordStore, savedTotals: DailyUsage[]) {
+export function createUsageBuffer(records: RecordStore, savedTotals: DailyUsage[]) {
   const totals = new Map(savedTotals.map((total) => [total.date, total]));
   const getStoredMs = (date: string) => records.state.getState().usage[date]?.focusedMs ?? 0;
 

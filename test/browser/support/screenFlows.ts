@@ -1,4 +1,4 @@
-// Walks through every screen and state. Each tour calls `inspect(name)` on each of them.
+// Walks through every screen and state. Each flow calls `inspect(name)` on each of them.
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
@@ -51,7 +51,7 @@ const SAMPLE_RECORDS = {
 const getTabName = (t, name) => t(name, { context: "tab" });
 const getPurposeName = (t, name) => t(name, { context: "purpose" });
 
-export const SCREEN_TOURS = {
+export const SCREEN_FLOWS = {
   async onboarding(app, t, inspect) {
     await app.install();
     for (const step of [1, 2, 3, 4, 5, 6]) {

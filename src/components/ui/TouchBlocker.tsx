@@ -4,7 +4,7 @@ import { View } from "react-native";
 const DOUBLE_TAP_MS = 300;
 
 /** Briefly covers its parent after mounting, so that a tap meant for the previous view is dropped. */
-export function TapShield() {
+export function TouchBlocker() {
   const [isActive, setIsActive] = useState(true);
 
   useEffect(() => {
