@@ -1,8 +1,6 @@
 import { useState } from "react";
 
-import { useLeaveGuard } from "./useLeaveGuard";
-
-/** A record being edited, which is saved only on Save and asks before it is discarded. */
+/** The unsaved values of a record that is being edited. */
 export function useEditorForm<Values extends object>(getInitialValues: () => Values) {
   const [initialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
@@ -11,7 +9,7 @@ export function useEditorForm<Values extends object>(getInitialValues: () => Val
   return {
     values,
     hasSubmitted,
-    guard: useLeaveGuard(JSON.stringify(values) !== JSON.stringify(initialValues)),
+    isChanged: JSON.stringify(values) !== JSON.stringify(initialValues),
     updateValues: (changes: Partial<Values>) =>
       setValues((current) => ({ ...current, ...changes })),
     markSubmitted: () => setHasSubmitted(true),

@@ -3,20 +3,11 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { EditorHeader, GroupedScreen } from "@/components/layout";
+import { EditorScreen } from "@/components/layout";
 import { PlatformChips } from "@/components/platforms/PlatformChips";
 import { DraftChoice } from "@/components/reminders/DraftChoice";
 import { getReminderErrorMessage } from "@/components/reminders/reminderErrors";
-import {
-  ConfirmRow,
-  DateTimeField,
-  DiscardDialog,
-  FieldError,
-  Group,
-  playSuccessHaptic,
-  TextField,
-  WeekdayChips,
-} from "@/components/ui";
+import { DateTimeField, FieldError, TextField, WeekdayChips } from "@/components/ui";
 import { useApp } from "@/hooks/useApp";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useDefaultPlatformId } from "@/hooks/useEnabledPlatforms";
@@ -40,17 +31,18 @@ function createReminder(platformId: string, now: number): ReminderInput {
   };
 }
 
-export function ReminderEditorScreen({ navigation, route }: ScreenProps<"ReminderEditor">) {
+export function ReminderEditorScreen({ route }: ScreenProps<"ReminderEditor">) {
   const { t } = useLingui();
   const { records, reminders, services } = useApp();
   const now = services.clock.getWallTime();
   const defaultPlatformId = useDefaultPlatformId();
   const [saveError, setSaveError] = useState<ReminderError>();
-  const { values, hasSubmitted, guard, updateValues, markSubmitted } = useEditorForm<ReminderInput>(
-    () =>
-      records.state.getState().reminders[route.params?.reminderId ?? ""] ??
-      createReminder(defaultPlatformId, now),
-  );
+  const { values, hasSubmitted, isChanged, updateValues, markSubmitted } =
+    useEditorForm<ReminderInput>(
+      () =>
+        records.state.getState().reminders[route.params?.reminderId ?? ""] ??
+        createReminder(defaultPlatformId, now),
+    );
   const title = values.title.trim();
   const titleError = getNameError(title, t`Enter a title.`);
   // Until the user picks a date, it follows the time to its next occurrence.
@@ -58,23 +50,20 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<"Reminde
 
   function handleSave() {
     markSubmitted();
-    if (titleError) return;
+    if (titleError) return false;
     const error = reminders.saveReminder({ ...values, title, enabled: true });
     setSaveError(error);
-    if (error) return;
-    playSuccessHaptic();
-    guard.leaveScreen();
+    return error === undefined;
   }
 
-  function handleDelete() {
-    reminders.deleteReminder(values.id);
-    guard.leaveScreen();
-  }
+  const deletion = route.params && {
+    title: t`Delete reminder`,
+    question: t`Delete this reminder?`,
+    onDelete: () => reminders.deleteReminder(values.id),
+  };
 
   return (
-    <GroupedScreen
-      header={<EditorHeader title={t`Reminder`} onCancel={navigation.goBack} onSave={handleSave} />}
-    >
+    <EditorScreen title={t`Reminder`} isChanged={isChanged} deletion={deletion} onSave={handleSave}>
       <TextField
         label={t`Title`}
         placeholder={t`Reply to messages`}
@@ -116,18 +105,6 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<"Reminde
         value={values.draftId}
         onChange={(draftId) => updateValues({ draftId })}
       />
-      {route.params && (
-        <Group>
-          <ConfirmRow
-            title={t`Delete reminder`}
-            question={t`Delete this reminder?`}
-            onConfirm={handleDelete}
-          />
-        </Group>
-      )}
-      {guard.isConfirming && (
-        <DiscardDialog onDiscard={guard.leaveScreen} onCancel={guard.keepEditing} />
-      )}
-    </GroupedScreen>
+    </EditorScreen>
   );
 }

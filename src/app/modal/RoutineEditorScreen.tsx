@@ -2,18 +2,14 @@ import { useLingui } from "@lingui/react/macro";
 import { randomUUID } from "expo-crypto";
 import { View } from "react-native";
 
-import { EditorHeader, GroupedScreen } from "@/components/layout";
+import { EditorScreen } from "@/components/layout";
 import { AllowedPurposes } from "@/components/routines/AllowedPurposes";
 import { ROUTINE_ICONS } from "@/components/routines/routineIcons";
 import {
   Chip,
   ChipGroup,
-  ConfirmRow,
   DateTimeField,
-  DiscardDialog,
   FieldError,
-  Group,
-  playSuccessHaptic,
   Text,
   TextField,
   WeekdayChips,
@@ -43,10 +39,10 @@ function createRoutine(): Routine {
   };
 }
 
-export function RoutineEditorScreen({ navigation, route }: ScreenProps<"RoutineEditor">) {
+export function RoutineEditorScreen({ route }: ScreenProps<"RoutineEditor">) {
   const { t } = useLingui();
   const { records } = useApp();
-  const { values, hasSubmitted, guard, updateValues, markSubmitted } = useEditorForm(
+  const { values, hasSubmitted, isChanged, updateValues, markSubmitted } = useEditorForm(
     () => records.state.getState().routines[route.params?.routineId ?? ""] ?? createRoutine(),
   );
   const name = values.name.trim();
@@ -68,22 +64,20 @@ export function RoutineEditorScreen({ navigation, route }: ScreenProps<"RoutineE
 
   function handleSave() {
     markSubmitted();
-    if (nameError || daysError || hoursError) return;
+    if (nameError || daysError || hoursError) return false;
     records.putItem("routines", { ...values, name });
-    playSuccessHaptic();
-    guard.leaveScreen();
+    return true;
   }
 
-  function handleDelete() {
-    records.removeItem("routines", values.id);
-    guard.leaveScreen();
-  }
+  const deletion = route.params && {
+    title: t`Delete routine`,
+    question: t`Delete this routine?`,
+    onDelete: () => records.removeItem("routines", values.id),
+  };
 
   const typeLabels = { focus: t`Focus`, sleep: t`Sleep` };
   return (
-    <GroupedScreen
-      header={<EditorHeader title={t`Routine`} onCancel={navigation.goBack} onSave={handleSave} />}
-    >
+    <EditorScreen title={t`Routine`} isChanged={isChanged} deletion={deletion} onSave={handleSave}>
       <TextField
         label={t`Name`}
         placeholder={t`Work, Bedtime…`}
@@ -132,18 +126,6 @@ export function RoutineEditorScreen({ navigation, route }: ScreenProps<"RoutineE
         value={values.allowedRoutes}
         onChange={(allowedRoutes) => updateValues({ allowedRoutes })}
       />
-      {route.params && (
-        <Group>
-          <ConfirmRow
-            title={t`Delete routine`}
-            question={t`Delete this routine?`}
-            onConfirm={handleDelete}
-          />
-        </Group>
-      )}
-      {guard.isConfirming && (
-        <DiscardDialog onDiscard={guard.leaveScreen} onCancel={guard.keepEditing} />
-      )}
-    </GroupedScreen>
+    </EditorScreen>
   );
 }
