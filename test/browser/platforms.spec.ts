@@ -23,6 +23,11 @@ for (const platform of PLATFORMS) {
     const itemKind = platform.id === "tiktok" ? "single" : "item";
     await app.launch();
     await app.startSearch(platform.name);
+    // Facebook's Reels shelf and suggested post have no hook that works in every language.
+    await expect(app.getVisibleSiteElements("entry-point")).toHaveCount(
+      platform.id === "facebook" ? 2 : 0,
+    );
+
     await app.tapSiteElement("result");
     await app.expectSitePage(itemKind);
 

@@ -11,6 +11,7 @@ import {
   buildReminder,
   buildRoutine,
   buildUsage,
+  START_TIME,
 } from "../../support/records";
 import { expect } from "./fixtures";
 
@@ -73,7 +74,10 @@ export const SCREEN_FLOWS = {
   async sheet(app, t, inspect) {
     await app.launch({
       ...SAMPLE_RECORDS,
-      profiles: [buildProfile("reddit"), buildProfile("reddit", { label: "Work" })],
+      profiles: [
+        buildProfile("reddit"),
+        buildProfile("reddit", { label: "Work", createdAt: START_TIME }),
+      ],
     });
     await inspect("home");
     await app.tapButton("YouTube");
