@@ -1,4 +1,9 @@
-import { CommonActions, useFocusEffect, usePreventRemove } from "@react-navigation/native";
+import {
+  CommonActions,
+  StackActions,
+  useFocusEffect,
+  usePreventRemove,
+} from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -37,12 +42,11 @@ export function SessionScreen({ navigation }: ScreenProps<"Session">) {
 
   useEffect(() => {
     if (isOpen) return;
-    if (sessions.state.getState().lastEnded?.reason === "pro-lapsed") {
-      navigation.replace("Paywall", { hasLapsed: true });
-      return;
-    }
-    // Removes only this screen, since a tapped reminder's sheet may be above it.
+    // Affects only this screen, since a tapped reminder's sheet may be above it.
     navigation.dispatch((state) => {
+      if (sessions.state.getState().lastEnded?.reason === "pro-lapsed") {
+        return { ...StackActions.replace("Paywall", { hasLapsed: true }), target: state.key };
+      }
       const routes = state.routes.filter(({ name }) => name !== "Session");
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });

@@ -12,6 +12,12 @@ import type { StoreContext } from "./storeContext";
 
 export type DraftInput = Pick<Draft, "id" | "platformId" | "text">;
 
+/** The title shows on the lock screen, so it holds none of the draft's text. */
+function getReminderTitle(platformId: string): string {
+  const platformName = getPlatform(platformId).name;
+  return t`Post on ${platformName}`;
+}
+
 export function createDraftStore(
   { clock, links, records }: StoreContext,
   reminders: ReminderStore,
@@ -67,12 +73,10 @@ export function createDraftStore(
       if (existing) reminders.deleteReminder(existing.id);
       return undefined;
     }
-    const platformName = getPlatform(draft.platformId).name;
+    const hasCustomTitle = existing && existing.title !== getReminderTitle(existing.platformId);
     return reminders.saveReminder({
       id: existing?.id ?? randomUUID(),
-      // The title shows on the lock screen, so it holds none of the draft's text.
-      title:
-        existing?.platformId === draft.platformId ? existing.title : t`Post on ${platformName}`,
+      title: hasCustomTitle ? existing.title : getReminderTitle(draft.platformId),
       platformId: draft.platformId,
       date: toLocalDate(fireAt),
       time: toLocalTime(fireAt),

@@ -69,7 +69,7 @@ export function createProfileStore({ clock, records, siteData }: StoreContext) {
     const canIsolate = await refreshCapabilities();
     if (!canIsolate) {
       await siteData.wipeStore(null);
-      // An empty shared store strands nothing, so an updated engine may isolate from now on.
+      // An empty shared store holds no logins, so an updated engine may isolate from now on.
       if (getRecords().siteStores.mode === "shared") updateSiteStores({ mode: null });
       await refreshCapabilities();
     }

@@ -17,7 +17,7 @@ interface ReminderState {
   hasScheduleFailed: boolean;
 }
 
-/** The records are the truth; `syncNotifications` makes the system's schedule match them. */
+/** The records are the source of truth; `syncNotifications` makes the system match them. */
 export function createReminderStore({ clock, notifier, records, time }: StoreContext) {
   const state = createStore<ReminderState>(() => ({ hasScheduleFailed: false }));
   const getReminders = () => Object.values(records.state.getState().reminders);

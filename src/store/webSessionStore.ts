@@ -10,7 +10,7 @@ import {
 import { isProActive } from "@/lib/entitlement";
 import { buildGuardScript } from "@/lib/guardScript";
 import { selectFeedHideRules } from "@/lib/hidePreferences";
-import { getNoticeExit, getNoticeVerdict, isSignInUrl } from "@/lib/page/notice";
+import { getNoticeExit, getNoticeVerdict } from "@/lib/page/notice";
 import { createPageState, getLatestUrl, getReloadUrl, type PageState } from "@/lib/page/pageState";
 import { getRouteAccess, type RouteAccess } from "@/lib/routeAccess";
 import { createUrlPolicy } from "@/lib/urlPolicy";
@@ -75,7 +75,7 @@ export function createWebSessionStore(
     };
   }
 
-  /** Mounts a fresh view at the user's request, so earlier bounces no longer count. */
+  /** Mounts a fresh view at the user's request, so earlier redirects to a feed no longer count. */
   async function loadUrl(url: string) {
     const session = getSession();
     if (!session) return;
@@ -146,10 +146,16 @@ export function createWebSessionStore(
   /** Back walks the page's history and offers End on the first page. */
   function goBack() {
     const { page } = state.getState();
-    const isUsable = page && !page.hasFailed && getSession()?.state === "active";
-    if (isUsable && getNoticeVerdict(page)) controller.leaveNotice();
-    else if (isUsable && page.canGoBack) goBackInHistory();
-    else state.setState({ dialog: "end" });
+    const offerEnd = () => state.setState({ dialog: "end" });
+    if (!page || getSession()?.state !== "active") return offerEnd();
+    if (page.hasFailed) {
+      const { standaloneUrl } = page;
+      return standaloneUrl && standaloneUrl !== getLatestUrl(page)
+        ? loadUrl(standaloneUrl)
+        : offerEnd();
+    }
+    if (getNoticeVerdict(page)) return controller.leaveNotice();
+    return page.canGoBack ? goBackInHistory() : offerEnd();
   }
 
   function flushLogins() {
@@ -162,6 +168,8 @@ export function createWebSessionStore(
     const platform = getPlatform(session.platformId);
     const hasNewPath = !previous || getPath(getLatestUrl(page)) !== getPath(getLatestUrl(previous));
     if (hasNewPath && getRoute(platform, session.routeId).tier === "pro" && !isPro()) {
+      // Screens must see the lapse too, or the Paywall would close as soon as it opens.
+      time.refreshTime();
       return sessions.endSession("pro-lapsed");
     }
     if (page.currentUrl === undefined || page.currentUrl === previous?.currentUrl) return;
@@ -204,7 +212,6 @@ export function createWebSessionStore(
     goBack,
     retryLoad: (page: PageState) => loadUrl(getReloadUrl(page, policy)),
     getNoticeExit: (page: PageState) => getNoticeExit(page, policy),
-    isSignInUrl: (url: string) => isSignInUrl(url, policy),
     setDialog: (dialog: WebSessionState["dialog"]) => state.setState({ dialog }),
     setScreenFocused: (isScreenFocused: boolean) => state.setState({ isScreenFocused }),
   };

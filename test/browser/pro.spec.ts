@@ -1,3 +1,6 @@
+import { MINUTE_MS } from "@/constants/time";
+
+import { PRO_ENTITLEMENT, START_TIME } from "../support/records";
 import { expect, test } from "./support/fixtures";
 
 test("only a completed purchase unlocks Pro, and it returns to the sheet", async ({ app }) => {
@@ -37,11 +40,12 @@ test("Restore with no purchase says so", async ({ app }) => {
 });
 
 test("a lapsed Pro session ends at its next in-page navigation", async ({ app, page }) => {
-  await app.launch({ isPro: true });
+  const purchase = { ...PRO_ENTITLEMENT, isOnDevice: true, expiresAt: START_TIME + 3 * MINUTE_MS };
+  await app.launch({ isPro: true, device: { purchase } });
   await app.startPurpose("Reddit", "Messages");
   await app.submitSignIn();
   await app.expectSitePage("inbox");
-  await app.setDevice({ purchase: null });
+  await app.skipMinutes(3);
   await expect(page.getByRole("timer")).toBeVisible();
 
   // The tap closes the page that it is made in.

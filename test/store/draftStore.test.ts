@@ -81,13 +81,15 @@ describe("Open official app", () => {
   });
 });
 
-test("a draft's reminder follows it to another platform", async () => {
+test.each([
+  ["Post on Instagram", "Post on Threads"],
+  ["Birthday post", "Birthday post"],
+])("reminder %j follows its draft to Threads as %j", async (title, expectedTitle) => {
   const linkedDraft = buildDraft();
-  const app = await launchApp({
-    records: { drafts: [linkedDraft], reminders: [buildReminder({ draftId: linkedDraft.id })] },
-  });
+  const reminders = [buildReminder({ title, draftId: linkedDraft.id })];
+  const app = await launchApp({ records: { drafts: [linkedDraft], reminders } });
   app.drafts.saveDraft({ ...linkedDraft, platformId: "threads" });
   expect(Object.values(app.getRecords().reminders)).toMatchObject([
-    { platformId: "threads", title: "Post on Threads", time: "18:00" },
+    { platformId: "threads", title: expectedTitle, time: "18:00" },
   ]);
 });

@@ -104,6 +104,15 @@ describe("notices and errors", () => {
     expect(app.getPage()).toMatchObject({ hasFailed: false, initialUrl: VIDEO_URL });
   });
 
+  test("Back after a link that keeps failing loads the page before it", async () => {
+    const app = await openLoadedSession();
+    app.emitEvent({ type: "loadstart", url: VIDEO_URL });
+    await app.webSession.retryLoad(app.getPage());
+    app.emitEvent({ type: "failed", kind: "network" });
+    await app.webSession.goBack();
+    expect(app.getPage()).toMatchObject({ hasFailed: false, initialUrl: RESULTS_URL });
+  });
+
   test("the clock stops after the web process dies", async () => {
     const app = await openLoadedSession();
     app.emitEvent({ type: "failed", kind: "crashed" });

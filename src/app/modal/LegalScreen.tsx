@@ -12,6 +12,7 @@ export function LegalScreen({ route }: ScreenProps<"Legal">) {
   return (
     <GroupedScreen header={<CloseHeader title={i18n._(title)} />}>
       {sections.map(({ heading, body }) => (
+        // Focusable, so that a hardware keyboard can scroll a screen that has no controls.
         <View key={heading.id} tabIndex={0} className="gap-1">
           <Text role="heading" aria-level={2} weight="semibold">
             {i18n._(heading)}

@@ -15,7 +15,7 @@ import type { SessionProps } from "./sessionProps";
 import { TimeUpNotice } from "./TimeUpNotice";
 import { VerdictNotice } from "./VerdictNotice";
 
-/** Covers the whole page unless it is allowed, guarded and on the clock. */
+/** Covers the whole page unless it is allowed and guarded, in a focused, active session. */
 export function SessionCover({ platform, route }: SessionProps) {
   const { t } = useLingui();
   const { sessions, webSession } = useApp();

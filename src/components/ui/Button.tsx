@@ -8,7 +8,7 @@ import type { LucideIcon } from "./icons";
 import { BAR_FONT_SCALE, Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const buttonVariants = cva("flex-row items-center justify-center gap-2 py-2", {
+const buttonVariants = cva("flex-row items-center justify-center py-2", {
   variants: {
     variant: {
       primary: "bg-primary",
@@ -31,29 +31,20 @@ export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof LABEL_TONES;
-  icon?: LucideIcon;
   disabled?: boolean;
   /** A pill whose label stays small enough for a header. */
   isInBar?: boolean;
   className?: string;
 }
 
-export function Button({
-  label,
-  variant = "primary",
-  icon,
-  isInBar = false,
-  ...props
-}: ButtonProps) {
-  const tone = LABEL_TONES[variant];
+export function Button({ label, variant = "primary", isInBar = false, ...props }: ButtonProps) {
   return (
     <Touchable {...props}>
       <View className={buttonVariants({ variant, isInBar })}>
-        {icon && <Icon icon={icon} color={tone} />}
         <Text
           weight="semibold"
           size={isInBar ? "sm" : "base"}
-          tone={tone}
+          tone={LABEL_TONES[variant]}
           maxFontSizeMultiplier={isInBar ? BAR_FONT_SCALE : undefined}
           className="shrink text-center"
         >

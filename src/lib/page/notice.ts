@@ -2,7 +2,7 @@ import type { UrlPolicy } from "@/types/verdict";
 
 import { isOnBlockedUrl, type NoticeVerdict, type PageState } from "./pageState";
 
-/** A route that bounces is loaded this often at most, since sites ban addresses that loop. */
+/** The most loads of a route that redirects to a feed, since sites ban clients that loop. */
 export const MAX_UNTOUCHED_LOADS = 2;
 
 /** What Back does on a notice. */
@@ -11,7 +11,7 @@ export type NoticeExit =
   | "dismiss"
   /** The guard returns to the last allowed page. */
   | "restore"
-  /** The route bounced by itself: load it once more. */
+  /** The route redirected to a feed: load it once more. */
   | "retry-route"
   /** Sign-in ended on the feed: load the route, not the sign-in page. */
   | "continue-to-route"

@@ -7,6 +7,7 @@ import { isSignInUrl, MAX_UNTOUCHED_LOADS } from "./notice";
 import {
   createPageState,
   getLastAllowedUrl,
+  getReloadUrl,
   isOnBlockedUrl,
   type NoticeVerdict,
   type PageState,
@@ -54,7 +55,7 @@ function applyGuardReady(page: PageState, url: string, documentId: string): Page
   const knownUrls = page.guard?.documentId === documentId ? page.guard.urls : [];
   const urls = [url, ...knownUrls.filter((known) => known !== url)].slice(0, GUARDED_URL_COUNT);
   const guard = { documentId, urls };
-  // The outgoing document cannot vouch for the one that is about to replace it.
+  // A report from the outgoing document does not apply to `pendingUrl`.
   if (page.pendingUrl !== undefined && knownUrls.length > 0) return { ...page, guard };
   return completeRestore(page, {
     ...page,
@@ -89,7 +90,7 @@ export function applyPageEvent(page: PageState, event: PageEvent, policy: UrlPol
       return applyViewUrl({ ...page, canGoBack: event.canGoBack }, event.url, policy);
     case "failed":
       return event.kind === "scheme" && page.untouchedLoadCount < MAX_UNTOUCHED_LOADS
-        ? createPageState(getLastAllowedUrl(page), page)
+        ? createPageState(getReloadUrl({ ...page, pendingUrl: undefined }, policy), page)
         : { ...page, hasFailed: true };
     case "ready":
       return isAllowedVerdict(judgeUrl(event.url))

@@ -38,6 +38,7 @@ export function createPageState(url: string, previous?: PageState): PageState {
     viewId: (previous?.viewId ?? 0) + 1,
     initialUrl: url,
     pendingUrl: url,
+    standaloneUrl: previous?.standaloneUrl,
     canGoBack: false,
     isAwaitingGuard: true,
     hasFailed: false,
