@@ -5,10 +5,8 @@ import { createInterface } from "node:readline";
 import { pipeline } from "node:stream/promises";
 
 import { ROUTE_IDS } from "@/constants/routes";
-import { createUrlPolicy } from "@/lib/urlPolicy";
+import { getUrlPolicy } from "@/lib/urlPolicy";
 import { getPlatform, PLATFORMS } from "@/platforms";
-import type { RouteId } from "@/types/platform";
-import type { UrlPolicy } from "@/types/verdict";
 
 const USAGE = `Usage:
   npm run -s rules -- verdict < urls.tsv    reads lines of platform<TAB>purpose<TAB>url
@@ -17,15 +15,6 @@ const USAGE = `Usage:
 const BUNDLE_PATH = path.join(__dirname, "../src/generated/guardBundle.ts");
 const PLATFORM_IDS = PLATFORMS.map(({ id }) => id);
 const HEADER_ROW = /^\s*platform *\t *purpose *\t/i;
-
-const policyCache = new Map<string, UrlPolicy>();
-
-function getPolicy(platformId: string, purpose: RouteId): UrlPolicy {
-  const key = `${platformId} ${purpose}`;
-  const policy = policyCache.get(key) ?? createUrlPolicy(getPlatform(platformId), purpose);
-  policyCache.set(key, policy);
-  return policy;
-}
 
 function parseName<Name extends string>(kind: string, text: string, names: readonly Name[]): Name {
   const normalizedText = text.normalize("NFKC").trim().toLowerCase();
@@ -40,10 +29,10 @@ function judgeLine(line: string): string {
   const [platformName = "", purposeName = "", url] = line.split("\t");
   if (url === undefined)
     throw new Error("Expected three tab-separated columns: platform, purpose, url.");
-  const platformId = parseName("platform", platformName, PLATFORM_IDS);
+  const platform = getPlatform(parseName("platform", platformName, PLATFORM_IDS));
   const purpose = parseName("purpose", purposeName, [...ROUTE_IDS, "*"]);
   const purposes = purpose === "*" ? ROUTE_IDS : [purpose];
-  const kinds = purposes.map((routeId) => getPolicy(platformId, routeId)(url.trim()).kind);
+  const kinds = purposes.map((routeId) => getUrlPolicy(platform, routeId)(url.trim()).kind);
   return [...new Set(kinds)].join();
 }
 

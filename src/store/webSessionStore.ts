@@ -13,7 +13,7 @@ import { selectFeedHideRules } from "@/lib/hidePreferences";
 import { getNoticeExit, getNoticeVerdict } from "@/lib/page/notice";
 import { createPageState, getLatestUrl, getReloadUrl, type PageState } from "@/lib/page/pageState";
 import { getRouteAccess, type RouteAccess } from "@/lib/routeAccess";
-import { createUrlPolicy } from "@/lib/urlPolicy";
+import { getUrlPolicy } from "@/lib/urlPolicy";
 import { getMinutesLeft } from "@/lib/usage";
 import { getUserAgent } from "@/lib/userAgent";
 import { getPlatform, getRoute, PLATFORMS } from "@/platforms";
@@ -56,9 +56,11 @@ export function createWebSessionStore(
   const getProfile = ({ profileId, platformId }: Session) =>
     getRecords().profiles[profileId] ?? profiles.ensureProfile(platformId);
 
-  let sessionPolicy: UrlPolicy | undefined;
-  const policy: UrlPolicy = (url, currentUrl) =>
-    sessionPolicy?.(url, currentUrl) ?? { kind: "app" };
+  const policy: UrlPolicy = (url, currentUrl) => {
+    const session = getSession();
+    if (!session) return { kind: "app" };
+    return getUrlPolicy(getPlatform(session.platformId), session.routeId)(url, currentUrl);
+  };
   const { goBackInHistory, ...controller } = createPageController(context, sessions, state, policy);
 
   async function buildSurfaceConfig(session: Session) {
@@ -79,7 +81,6 @@ export function createWebSessionStore(
   async function loadUrl(url: string) {
     const session = getSession();
     if (!session) return;
-    sessionPolicy = createUrlPolicy(getPlatform(session.platformId), session.routeId);
     const page = { ...createPageState(url, state.getState().page), untouchedLoadCount: 1 };
     state.setState({ page });
     if (state.getState().surfaceConfig) return;

@@ -1,4 +1,4 @@
-import { createUrlPolicy, isAllowedVerdict } from "@/lib/urlPolicy";
+import { getUrlPolicy, isAllowedVerdict } from "@/lib/urlPolicy";
 import { fillUrlTemplate } from "@/lib/urlPolicy/template";
 import type { Destination, PageDestination } from "@/types/destination";
 import type { Platform, RouteId } from "@/types/platform";
@@ -91,7 +91,7 @@ export function resolveDestination(request: DestinationRequest): Destination {
     : findRoutePage(platform, routeId);
   if (!page) return { kind: "input-required" };
 
-  const policy = createUrlPolicy(platform, routeId);
+  const policy = getUrlPolicy(platform, routeId);
   const verdict = policy(page.url);
   if (isAllowedVerdict(verdict)) {
     return { ...page, url: applyProfileDomain(platform, page.url, profileDomain) };
