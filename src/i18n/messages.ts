@@ -28,10 +28,13 @@ export function getRangeError({ min, max }: NumberRange): string {
   return t`Enter a whole number from ${min} to ${max}.`;
 }
 
+export function getLengthError(maxLength: number): string {
+  return t`Use ${maxLength} characters or fewer.`;
+}
+
 /** Validates a routine's name, a profile's name or a reminder's title. */
 export function getNameError(name: string, blankMessage = t`Enter a name.`): string | undefined {
-  const maxLength = MAX_NAME_LENGTH;
-  const { error } = checkText(name, maxLength);
-  if (error === "too-long") return t`Use ${maxLength} characters or fewer.`;
+  const { error } = checkText(name, MAX_NAME_LENGTH);
+  if (error === "too-long") return getLengthError(MAX_NAME_LENGTH);
   return error && blankMessage;
 }

@@ -4,7 +4,7 @@ import { PHONE_OS } from "@/constants/os";
 import {
   applyProfileDomain,
   findProfileDomain,
-  hasDestinationField,
+  isTypedDestination,
   resolveDestination,
 } from "@/lib/destination";
 import { isProActive } from "@/lib/entitlement";
@@ -111,13 +111,12 @@ export function createWebSessionStore(
     const minutesLeft = getMinutesLeft(getRecords(), clock.getWallTime());
     const plannedMin = route.id === "timed" ? Math.min(durationMin, minutesLeft) : durationMin;
     profiles.updatePlatformPref(platform.id, { lastProfileId: profileId });
-    const hasInput = hasDestinationField(route.id) && destination.source !== "route";
     sessions.startSession({
       platformId: platform.id,
       routeId: route.id,
       profileId,
       plannedMin,
-      hasInput,
+      hasInput: isTypedDestination(route.id, destination),
     });
     openDestination(destination);
     return access;

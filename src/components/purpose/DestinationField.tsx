@@ -3,7 +3,7 @@ import { useLingui } from "@lingui/react";
 import { View } from "react-native";
 
 import { Button, TextField, type TextFieldProps } from "@/components/ui";
-import { getPurposeName } from "@/i18n/messages";
+import { getLengthError, getPurposeName } from "@/i18n/messages";
 import { getPlatform } from "@/platforms";
 import type { Destination } from "@/types/destination";
 import type { StackParams } from "@/types/navigation";
@@ -23,10 +23,8 @@ function getError(destination: Destination): string | undefined {
       return undefined;
     case "input-required":
       return t`Type what you are looking for, or paste a link.`;
-    case "too-long": {
-      const { maxLength } = destination;
-      return t`Use ${maxLength} characters or fewer.`;
-    }
+    case "too-long":
+      return getLengthError(destination.maxLength);
     case "other-platform": {
       const platformName = getPlatform(destination.platformId).name;
       return t`This link leads to ${platformName}`;

@@ -8,7 +8,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useApp } from "@/hooks/useApp";
 import { useClosingRoutineNames } from "@/hooks/useRoutines";
 import { getPurposeName } from "@/i18n/messages";
-import { hasDestinationField } from "@/lib/destination";
+import { hasDestinationField, isTypedDestination } from "@/lib/destination";
 import { getRemainingMs, WARNING_MS } from "@/lib/session";
 
 import { Countdown, CountdownMeter } from "./Countdown";
@@ -28,8 +28,7 @@ export function SessionBar({ platform, route }: SessionProps) {
   useAnnouncement(isWarning ? warning : undefined);
 
   const purposeName = getPurposeName(route.id);
-  const hasQuery =
-    hasDestinationField(route.id) && destination !== undefined && destination.source !== "route";
+  const hasQuery = destination !== undefined && isTypedDestination(route.id, destination);
   const title = hasQuery ? destination.label : purposeName;
   const subtitle = hasQuery ? purposeName : platform.name;
   const titleBlock = (

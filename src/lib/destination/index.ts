@@ -1,2 +1,2 @@
 export { applyProfileDomain, findPlatformByUrl, findProfileDomain } from "./platformHosts";
-export { hasDestinationField, resolveDestination } from "./resolveDestination";
+export { hasDestinationField, isTypedDestination, resolveDestination } from "./resolveDestination";

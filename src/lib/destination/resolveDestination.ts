@@ -78,6 +78,10 @@ export function hasDestinationField(routeId: RouteId): boolean {
   return routeId === "search" || routeId === "timed";
 }
 
+export function isTypedDestination(routeId: RouteId, { source }: PageDestination): boolean {
+  return hasDestinationField(routeId) && source !== "route";
+}
+
 /** Decides what the search field's text opens. A "page" result is always allowed by the policy. */
 export function resolveDestination(request: DestinationRequest): Destination {
   const { platform, routeId, input, platforms, profileDomain } = request;

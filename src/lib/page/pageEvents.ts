@@ -6,9 +6,9 @@ import { isAllowedVerdict } from "../urlPolicy";
 import { isSignInUrl, MAX_UNTOUCHED_LOADS } from "./notice";
 import {
   createPageState,
-  getLastAllowedUrl,
   getReloadUrl,
   isOnBlockedUrl,
+  judgeNavigation,
   type NoticeVerdict,
   type PageState,
 } from "./pageState";
@@ -38,7 +38,7 @@ function applyRefusal(page: PageState, verdict: Verdict): PageState {
 }
 
 function applyViewUrl(page: PageState, url: string, policy: UrlPolicy): PageState {
-  const verdict = policy(url, getLastAllowedUrl(page));
+  const verdict = judgeNavigation(page, url, policy);
   if (!isAllowedVerdict(verdict)) return { ...page, viewBlock: toNoticeVerdict(verdict) };
   const isStandalone = isAllowedVerdict(policy(url)) && !isSignInUrl(url, policy);
   return completeRestore(page, {
@@ -70,7 +70,7 @@ function applyGuardReady(page: PageState, url: string, documentId: string): Page
 
 export function applyPageEvent(page: PageState, event: PageEvent, policy: UrlPolicy): PageState {
   if (page.hasFailed) return page;
-  const judgeUrl = (url: string) => policy(url, getLastAllowedUrl(page));
+  const judgeUrl = (url: string) => judgeNavigation(page, url, policy);
 
   switch (event.type) {
     case "loadstart":

@@ -51,6 +51,10 @@ export function getLastAllowedUrl(page: PageState): string {
   return page.currentUrl ?? page.initialUrl;
 }
 
+export function judgeNavigation(page: PageState, url: string, policy: UrlPolicy): Verdict {
+  return policy(url, getLastAllowedUrl(page));
+}
+
 export function getLatestUrl(page: PageState): string {
   return page.pendingUrl ?? getLastAllowedUrl(page);
 }

@@ -4,7 +4,12 @@ import { SECOND_MS } from "@/constants/time";
 import { buildGuardCommand } from "@/lib/guardScript";
 import { getNoticeExit } from "@/lib/page/notice";
 import { applyPageEvent } from "@/lib/page/pageEvents";
-import { createPageState, getLastAllowedUrl, type PageState } from "@/lib/page/pageState";
+import {
+  createPageState,
+  getLastAllowedUrl,
+  judgeNavigation,
+  type PageState,
+} from "@/lib/page/pageState";
 import { isAllowedVerdict } from "@/lib/urlPolicy";
 import type { SurfaceEvent, WebSurfaceHandle } from "@/services/webSurface";
 import type { GuardCommand } from "@/types/guard";
@@ -59,7 +64,7 @@ export function createPageController(
   }
 
   function handleRefusal(page: PageState, event: Extract<SurfaceEvent, { type: "refused" }>) {
-    const verdict = policy(event.url, getLastAllowedUrl(page));
+    const verdict = judgeNavigation(page, event.url, policy);
     const rewriteUrl = verdict.kind === "feed" ? verdict.rewriteUrl : undefined;
     // A permalink that redirects back to the feed gets the notice instead of a loop.
     if (rewriteUrl && rewriteUrl !== page.pendingUrl) return openUrl(rewriteUrl);
@@ -80,7 +85,7 @@ export function createPageController(
 
   function shouldAllow(url: string): boolean {
     const { page } = state.getState();
-    return page !== undefined && isAllowedVerdict(policy(url, getLastAllowedUrl(page)));
+    return page !== undefined && isAllowedVerdict(judgeNavigation(page, url, policy));
   }
 
   function leaveNotice() {
